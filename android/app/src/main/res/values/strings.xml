@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Table Billing</string>
+</resources>
