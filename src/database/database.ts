@@ -17,3 +17,6 @@ export function selectOne<Row>(
   }
   return row;
 }
+
+/** Row count of one page of a list. A shorter page is the last. */
+export const PAGE_SIZE = 50;
