@@ -72,6 +72,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
   `CREATE INDEX sessions_by_type
     ON sessions (tableType, startedAt, chargeMinor, adjustmentMinor, billedMinutes)`,
   `CREATE INDEX sessions_by_table ON sessions (tableId, startedAt, endedAt)`,
-  `CREATE INDEX sessions_over_one_day ON sessions (tableId, endedAt, startedAt)
-    WHERE endedAt - startedAt > 86400000`,
+  // Sessions of over 4 hours. Setting them apart keeps the range scans of sessions_by_table short.
+  `CREATE INDEX sessions_long ON sessions (endedAt, startedAt, tableId)
+    WHERE endedAt - startedAt > 14400000`,
 ];
