@@ -2,17 +2,16 @@
  * Replaces react-native-nitro-modules, so that nitro-sqlite's own JavaScript runs on sql.js.
  * Binding, result rows and error messages follow nitro-sqlite's cpp/operations.cpp.
  */
-import type { Database as SqlJsConnection, SqlJsStatic } from 'sql.js';
+import type { Database as SqlJsConnection } from 'sql.js';
+import { openConnection } from '../database';
 
-let sqlJs: SqlJsStatic;
 /** Keyed by "location/name". An entry outlives its connection, as a file does. */
 const files = new Map<string, SqlJsConnection>();
 /** Keyed by name. An entry outlives a JavaScript reload, as the C++ connection map does. */
 const connections = new Map<string, SqlJsConnection>();
 
 /** Simulates a fresh installation. */
-export function resetFakeDevice(sqlJsModule: SqlJsStatic): void {
-  sqlJs = sqlJsModule;
+export function resetFakeDevice(): void {
   files.forEach((file) => file.close());
   files.clear();
   connections.clear();
@@ -66,7 +65,7 @@ export const fakeNativeSqlite = {
       );
     }
     const filePath = `${location}/${name}`;
-    const connection = files.get(filePath) ?? new sqlJs.Database();
+    const connection = files.get(filePath) ?? openConnection();
     files.set(filePath, connection);
     connections.set(name, connection);
   },

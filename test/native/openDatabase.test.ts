@@ -1,4 +1,3 @@
-import initSqlJs from 'sql.js';
 import { openDatabase } from '../../src/platform/openDatabase';
 import { fakeNativeSqlite, listFakeFilePaths, resetFakeDevice } from './fakeNitroModules';
 
@@ -19,8 +18,8 @@ function importAfterReload() {
   return reloadedModule;
 }
 
-beforeEach(async () => {
-  resetFakeDevice(await initSqlJs());
+beforeEach(() => {
+  resetFakeDevice();
 });
 
 afterEach(() => {
