@@ -18,10 +18,15 @@ const NUMBER_CHARACTERS = /^[\d., ]*$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])(?:\d{2,3}\1)*\d{3}$/;
 /** Splits at the last dot or comma. */
 const INTEGER_AND_FRACTION = /^(.*)([.,])(\d*)$/;
+/** The dot of "Rs.50" belongs to the symbol; read as a decimal point it would give 0.50. */
+const ABBREVIATION_DOT = /([\p{L}\p{M}/])\./gu;
+/** "12,-", "12.–" and "12/-" are written for a whole amount. */
+const WHOLE_AMOUNT_SUFFIX = /(\d)[.,/][-–]$/;
 
 function normalizeAmountText(text: string): string {
   return convertToAsciiDigits(normalizeName(text))
-    .replace(/[٫．]/g, '.')
+    .replace(ABBREVIATION_DOT, '$1')
+    .replace(/[٫．。]/g, '.')
     .replace(/[،，]/g, ',')
     .replace(/[٬'’]/g, ' ')
     .toLowerCase();
@@ -65,7 +70,8 @@ function parseNumber(text: string, format: MoneyFormat): AmountResult {
 
 /** Accepts either separator in any locale, because a decimal keypad may offer only one of them. */
 export function parseAmount(input: string, format: MoneyFormat): AmountResult {
-  const text = removeSymbol(normalizeAmountText(input), normalizeAmountText(format.currencySymbol));
+  const symbol = normalizeAmountText(format.currencySymbol);
+  const text = removeSymbol(normalizeAmountText(input), symbol).replace(WHOLE_AMOUNT_SUFFIX, '$1');
   if (text === '') {
     return { errorCode: 'EMPTY' };
   }

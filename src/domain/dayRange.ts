@@ -24,7 +24,8 @@ export function parseDay(day: string): Date {
 }
 
 function getDayStart(date: number | Date, dayOffset: number): number {
-  return startOfDay(addDays(date, dayOffset)).getTime();
+  // addDays keeps the time of day, and moves into the next day if DST skips that time at 23:00.
+  return startOfDay(addDays(startOfDay(date), dayOffset)).getTime();
 }
 
 /** The range of dayCount days that ends on the day of `time`. */

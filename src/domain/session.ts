@@ -3,7 +3,7 @@ import type { TableType } from './table';
 
 export const MAX_FRAMES = 999;
 
-/** Times are epoch milliseconds, truncated to whole seconds. */
+/** Times are epoch milliseconds, truncated to whole seconds except for updatedAt. */
 interface SessionFields {
   id: string;
   tableId: string;
