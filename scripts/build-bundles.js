@@ -23,6 +23,18 @@ function runCommand(executablePath, commandArguments) {
 }
 
 /**
+ * Metro writes an index source map, with one section for each module.
+ * @param {string} sourceMapPath
+ * @returns {string[]} POSIX paths relative to the project root.
+ */
+function readSourcePaths(sourceMapPath) {
+  const { sections } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap((section) => section.map.sources)
+    .map((source) => path.relative(ROOT_DIRECTORY, source).replaceAll(path.sep, '/'));
+}
+
+/**
  * Passes Metro and hermesc the options of React Native's Gradle release build.
  * @param {'android' | 'ios'} platform
  * @returns {import('./find-bundle-violations').BundleSummary}
@@ -55,11 +67,8 @@ function buildBundle(platform) {
     bundlePath,
   ]);
 
-  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
   return {
-    sourcePaths: sources.map((source) =>
-      path.relative(ROOT_DIRECTORY, source).replaceAll(path.sep, '/'),
-    ),
+    sourcePaths: readSourcePaths(sourceMapPath),
     bytecodeBytes: fs.statSync(bytecodePath).size,
   };
 }
