@@ -30,7 +30,7 @@ function insertClub(database) {
   });
 }
 
-/** Call it last: export() reopens the connection, which resets secure_delete. */
+/** export() copies every page of the file, free pages included. */
 function hasClubText(connection) {
   return /zebra/i.test(Buffer.from(connection.export()).toString('latin1'));
 }
