@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { createTapGuard, TapGuardContext } from '../components/tapGuard';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
 const INITIAL_VALUE = new Date(2026, 9, 24, 19, 42);
@@ -14,7 +15,10 @@ async function renderPicker(overrides = {}) {
     onDismiss: jest.fn(),
     ...overrides,
   };
-  await render(<IosDateTimePicker {...props} />);
+  const tapGuard = createTapGuard();
+  await render(<IosDateTimePicker {...props} />, {
+    wrapper: ({ children }) => <TapGuardContext value={tapGuard}>{children}</TapGuardContext>,
+  });
   return props;
 }
 

@@ -2,6 +2,7 @@ import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
+import { Columns } from '../components/Columns';
 import { Dialog } from '../components/Dialog';
 import type { DateTimePickerProps } from '../queries/dependencies';
 import { colors } from '../theme/tokens';
@@ -16,8 +17,14 @@ export function IosDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   const [selectedValue, setSelectedValue] = useState(value);
 
+  const footer = (
+    <Columns>
+      <Button label="Cancel" variant="outline" className="grow" onPress={onDismiss} />
+      <Button label="Done" className="grow" onPress={() => onConfirm(selectedValue)} />
+    </Columns>
+  );
   return (
-    <Dialog title={title} onDismiss={onDismiss}>
+    <Dialog title={title} onDismiss={onDismiss} footer={footer}>
       {/* The native view sets its own width, which can exceed the dialog's content width. */}
       <View className="items-center">
         <NativeDateTimePicker
@@ -28,10 +35,6 @@ export function IosDateTimePicker({
           accentColor={colors.primary}
           onValueChange={(_event, changedValue) => setSelectedValue(changedValue)}
         />
-      </View>
-      <View className="flex-row gap-3">
-        <Button label="Cancel" variant="outline" className="flex-1" onPress={onDismiss} />
-        <Button label="Done" className="flex-1" onPress={() => onConfirm(selectedValue)} />
       </View>
     </Dialog>
   );
