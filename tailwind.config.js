@@ -1,5 +1,7 @@
 const { colors, fontFamilies, fontSizes, radii } = require('./src/theme/tokens');
 
+const { MAX_CONTENT_WIDTH } = require('./src/theme/layout');
+
 const toPixels = (value) => `${value}px`;
 
 function mapValues(record, mapValue) {
@@ -13,6 +15,7 @@ module.exports = {
     colors: { ...colors, transparent: 'transparent' },
     extend: {
       borderRadius: mapValues(radii, toPixels),
+      maxWidth: { content: toPixels(MAX_CONTENT_WIDTH) },
       fontFamily: fontFamilies,
       fontSize: mapValues(fontSizes, ({ size, lineHeight }) => [size, lineHeight].map(toPixels)),
     },

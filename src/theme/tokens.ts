@@ -12,6 +12,8 @@ export const colors = {
   accent: '#C9A24B',
   danger: '#9B2C2C',
   dangerMuted: '#F8E7E3',
+  warning: '#6B4A00',
+  warningMuted: '#FBEBC3',
   chartSnooker: '#1C724A',
   chartPool: '#2B6A9B',
   scoreboard: '#101512',
@@ -25,6 +27,8 @@ export const colors = {
   feltInUseEdge: '#0A3523',
   railTop: '#7A4E2D',
   railBottom: '#4E2F19',
+  feltShadow: 'rgba(0, 0, 0, 0.22)',
+  feltMarking: 'rgba(255, 255, 255, 0.55)',
   onFelt: '#FFFDF4',
   scrim: 'rgba(16, 21, 18, 0.58)',
 } as const;
@@ -64,8 +68,6 @@ export const fontSizes = {
   19: { size: 19, lineHeight: 25 },
   20: { size: 20, lineHeight: 26 },
   24: { size: 24, lineHeight: 30 },
-  30: { size: 30, lineHeight: 36 },
-  40: { size: 40, lineHeight: 48 },
 } as const;
 
 export const radii = { panel: 16, button: 14, sheet: 24 } as const;

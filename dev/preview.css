@@ -1,0 +1,20 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  background: theme('colors.background');
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+}
+
+/* A phone's scroll bars take no width. */
+* {
+  scrollbar-width: none;
+}

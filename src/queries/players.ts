@@ -1,0 +1,12 @@
+import { listPlayerBalances, listPlayerSuggestions, type PlayerBalance } from '../database/players';
+import { useDatabaseQuery, usePagedQuery, type PagedList } from './databaseHooks';
+
+export function usePlayerBalancesQuery(): PagedList<PlayerBalance> {
+  return usePagedQuery(['playerBalances'], listPlayerBalances);
+}
+
+export function usePlayerSuggestionsQuery(prefix: string): string[] {
+  return useDatabaseQuery(['playerSuggestions', prefix], (database) =>
+    listPlayerSuggestions(database, prefix),
+  );
+}

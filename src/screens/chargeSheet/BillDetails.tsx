@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { DetailRow } from '../../components/DetailRow';
+import { RowPanel } from '../../components/Panel';
+import { Reveal } from '../../components/ScrollArea';
+import type { Bill, BillBasis } from '../../domain/bill';
+import { CLOCK_CHANGED_MESSAGE } from '../../domain/errorMessages';
+import { getOccupiedMs, getPlayedMs } from '../../domain/sessionClock';
+import type { BillFormValues } from '../../domain/sessionForms';
+import { DAY_MS, SECOND_MS } from '../../domain/time';
+import { formatClock, formatDuration } from '../../domain/timeFormat';
+import { useFormatter } from '../../queries/settings';
+import { useToday } from '../../queries/useCurrentTime';
+import { AdjustmentRow } from '../shared/AdjustmentRow';
+import { TimesFields } from '../shared/SessionFields';
+
+interface BillDetailsProps {
+  basis: BillBasis;
+  bill: Bill | null;
+  isClockBehind: boolean;
+}
+
+/** The arithmetic of the bill. The Time row expands into the fields that correct it. */
+export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): ReactElement {
+  const { formatCalculation, formatTimestamp } = useFormatter();
+  const today = useToday();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const times = useWatch<BillFormValues, ['startedAt', 'endedAt']>({
+    name: ['startedAt', 'endedAt'],
+  });
+  const { dirtyFields } = useFormState<BillFormValues>();
+  const hasClockWarning = isClockBehind && !dirtyFields.startedAt && !dirtyFields.endedAt;
+  const editTimes = (): void => setIsExpanded(true);
+
+  return (
+    <>
+      {hasClockWarning && (
+        <Banner
+          tone="warning"
+          message={CLOCK_CHANGED_MESSAGE}
+          action={isExpanded ? undefined : { label: 'Correct the times', onPress: editTimes }}
+        />
+      )}
+      {bill && getOccupiedMs(bill) > DAY_MS && (
+        <Banner
+          tone="warning"
+          message="This session ran for more than 24 hours."
+          action={isExpanded ? undefined : { label: 'Correct the end time', onPress: editTimes }}
+        />
+      )}
+      <RowPanel>
+        <>
+          <DetailRow
+            label="Time"
+            value={times.map((time) => formatTimestamp(time, today)).join(' – ')}
+            isExpanded={isExpanded}
+            // Invalid times keep their fields, and so their message, in view.
+            onPress={() => setIsExpanded(!isExpanded || bill === null)}
+          />
+          {isExpanded && (
+            <Reveal className="pb-4">
+              <TimesFields hasPause={basis.pausedMs > 0} />
+            </Reveal>
+          )}
+        </>
+        {bill && bill.pausedMs > 0 && (
+          <DetailRow label="Paused" value={formatDuration(bill.pausedMs)} />
+        )}
+        {bill && (
+          <DetailRow
+            label="Duration"
+            value={
+              hasClockWarning && getPlayedMs(bill) <= SECOND_MS
+                ? formatClock(0)
+                : formatDuration(getPlayedMs(bill))
+            }
+          />
+        )}
+        {bill && <DetailRow label="Billed" value={formatCalculation(bill)} />}
+        {bill && bill.adjustmentMinor !== 0 && (
+          <AdjustmentRow adjustmentMinor={bill.adjustmentMinor} />
+        )}
+      </RowPanel>
+    </>
+  );
+}

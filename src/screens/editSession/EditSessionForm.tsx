@@ -1,0 +1,50 @@
+import { CommonActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Columns } from '../../components/Columns';
+import { Field } from '../../components/Field';
+import { SaveFooter } from '../../components/SaveFooter';
+import { CONTENT_CLASS, Screen } from '../../components/Screen';
+import { ScrollArea } from '../../components/ScrollArea';
+import { TextField } from '../../components/TextField';
+import type { FinishedSession } from '../../domain/session';
+import { MAX_NOTE_LENGTH } from '../../domain/text';
+import { useEditSessionMutation } from '../../queries/finishedSessions';
+import { PlayerField } from '../shared/PlayerField';
+import { AdjustmentFields, TimesFields } from '../shared/SessionFields';
+import { useBillForm } from '../shared/useBillForm';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { ChargePreview } from './ChargePreview';
+
+export function EditSessionForm({ session }: { session: FinishedSession }): ReactElement {
+  const mutation = useEditSessionMutation(session.id);
+  const { form, bill } = useBillForm(session, session);
+  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
+  const save = form.handleSubmit(({ edit }) =>
+    mutation.mutate(edit, { onSuccess: () => leaveScreen(CommonActions.goBack()) }),
+  );
+
+  return (
+    <Screen
+      title="Edit session"
+      navigationButton="close"
+      footer={<SaveFooter error={mutation.error} onSave={save} />}
+    >
+      <FormProvider {...form}>
+        <ScrollArea className={`${CONTENT_CLASS} gap-3 pb-4`}>
+          <TimesFields hasPause={session.pausedMs > 0} />
+          <ChargePreview session={session} bill={bill} />
+          <Field label="Discount or extra">
+            <AdjustmentFields />
+          </Field>
+          <Columns>
+            <TextField name="frames" label="Frames" inputMode="numeric" selectTextOnFocus />
+            <PlayerField label="Player" />
+          </Columns>
+          <TextField name="note" label="Note" multiline lengthLimit={MAX_NOTE_LENGTH} />
+        </ScrollArea>
+      </FormProvider>
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Panel } from '../../components/Panel';
+import { Text } from '../../components/Text';
+import { useLayout } from '../../components/useLayout';
+import { hasOpeningHours } from '../../domain/openingHours';
+import type { Report, ReportTable } from '../../domain/report';
+import { formatPercent } from '../../domain/reportFormat';
+import { isolateText } from '../../domain/text';
+import { useSettings } from '../../queries/settings';
+import { useStackNavigation } from '../routes';
+
+function UtilisationRow({ table }: { table: ReportTable }): ReactElement {
+  const { isStacked } = useLayout();
+  const name = isolateText(table.name) + (table.retired ? ' (retired)' : '');
+  const percent = formatPercent(table.utilisationPercent);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name} ${percent}`}
+      className={isStacked ? '' : 'flex-row items-center gap-2'}
+    >
+      <Text color={table.retired ? 'textMuted' : 'text'} className={isStacked ? '' : 'w-[38%]'}>
+        {name}
+      </Text>
+      <View className="grow flex-row items-center gap-2">
+        <View className="h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceMuted">
+          <View
+            className={`h-full rounded-full ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}
+            style={{ width: `${table.utilisationPercent ?? 0}%` }}
+          />
+        </View>
+        <Text variant="bodyStrong" isTabular className="min-w-11 text-right">
+          {percent}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function UtilisationPanel({ report }: { report: Report }): ReactElement {
+  const navigation = useStackNavigation();
+  const { openingHours } = useSettings();
+  const overall = formatPercent(report.overallUtilisationPercent);
+  return (
+    <Panel className="gap-3 p-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="heading">
+          Table utilisation
+        </Text>
+        <View
+          accessible
+          role="group"
+          aria-label={`Overall ${overall}`}
+          className="flex-row items-baseline gap-1.5"
+        >
+          <Text variant="caption" color="textMuted">
+            Overall
+          </Text>
+          <Text variant="amount">{overall}</Text>
+        </View>
+      </View>
+      {report.tables.map((table) => (
+        <UtilisationRow key={table.id} table={table} />
+      ))}
+      {!hasOpeningHours(openingHours) && (
+        <Banner
+          tone="info"
+          message="No opening hours set, so 24 hours a day is assumed."
+          action={{
+            label: 'Set opening hours',
+            onPress: () => navigation.navigate('Main', { screen: 'Settings' }),
+          }}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,53 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Panel } from '../../components/Panel';
+import { Text } from '../../components/Text';
+import type { RunningSession } from '../../domain/session';
+import { useAddFramesMutation } from '../../queries/runningSessions';
+import { useFormatter } from '../../queries/settings';
+import { useFeedback } from '../shared/useFeedback';
+
+export function FrameCounter({ session }: { session: RunningSession }): ReactElement {
+  const { formatCount } = useFormatter();
+  const { showError } = useFeedback();
+  const framesMutation = useAddFramesMutation(session.id);
+  const addFrames = (delta: number): void => framesMutation.mutate(delta, { onError: showError });
+  // The buttons stay enabled at the limits, because a quick tap can precede the refreshed count.
+  return (
+    <Panel className="flex-row items-center justify-between px-4 py-3">
+      <IconButton
+        label="Remove frame"
+        icon={Minus}
+        variant="tonal"
+        isLarge
+        isRepeatable
+        onPress={() => addFrames(-1)}
+      />
+      <View
+        accessible
+        role="status"
+        aria-live="polite"
+        aria-label={formatCount(session.frames, 'frame')}
+        className="shrink items-center"
+      >
+        <Text variant="digits" maxFontSizeMultiplier={1.5} className="text-[48px] leading-[54px]">
+          {session.frames}
+        </Text>
+        <Text variant="overline" color="textMuted">
+          Frames
+        </Text>
+      </View>
+      <IconButton
+        label="Add frame"
+        icon={Plus}
+        variant="filled"
+        isLarge
+        isRepeatable
+        onPress={() => addFrames(1)}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { Field } from '../../components/Field';
+import { RowPanel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useLayout } from '../../components/useLayout';
+import { formatMoney, getMinorUnitsPerMajor } from '../../domain/money';
+import { currencyFormSchema } from '../../domain/settingsForm';
+import { MAX_SYMBOL_LENGTH } from '../../domain/text';
+import {
+  useFormatter,
+  useHasSessionsQuery,
+  useSettings,
+  useUpdateSettingsMutation,
+} from '../../queries/settings';
+import { SaveError } from './SaveError';
+
+const EXAMPLE_AMOUNT_MAJOR = 12;
+
+function SettingRow({ label, children }: { label: string; children: ReactElement }): ReactElement {
+  const { isStacked } = useLayout();
+  return (
+    <View className={isStacked ? 'py-3' : 'flex-row justify-between gap-3 py-3'}>
+      <Text className="py-3.5">{label}</Text>
+      <View className={isStacked ? '' : 'w-[68%] max-w-64'}>{children}</View>
+    </View>
+  );
+}
+
+export function CurrencySection(): ReactElement {
+  const { currencySymbol, currencyDecimalPlaces } = useSettings();
+  const { moneyFormat } = useFormatter();
+  const hasSessions = useHasSessionsQuery();
+  const symbolMutation = useUpdateSettingsMutation();
+  const decimalsMutation = useUpdateSettingsMutation();
+  const form = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(currencyFormSchema),
+    defaultValues: { currencySymbol },
+  });
+  const saveSymbol = form.handleSubmit((values) => symbolMutation.mutate(values));
+  const decimalSegments = ([2, 0] as const).map((places) => ({
+    value: places,
+    label: formatMoney(EXAMPLE_AMOUNT_MAJOR * getMinorUnitsPerMajor(places), {
+      ...moneyFormat,
+      currencyDecimalPlaces: places,
+    }),
+  }));
+
+  return (
+    <Section title="Currency">
+      <RowPanel>
+        <SettingRow label="Symbol">
+          <FormProvider {...form}>
+            <TextField
+              name="currencySymbol"
+              label="Symbol"
+              isLabelHidden
+              autoCapitalize="none"
+              autoCorrect={false}
+              selectTextOnFocus
+              lengthLimit={MAX_SYMBOL_LENGTH}
+              onChangeText={() => saveSymbol()}
+            />
+          </FormProvider>
+        </SettingRow>
+        <SettingRow label="Amounts">
+          <Field hint={hasSessions ? 'Fixed while there are sessions.' : undefined}>
+            <SegmentedControl
+              label="Amounts"
+              segments={decimalSegments}
+              value={currencyDecimalPlaces}
+              onChange={(places) => decimalsMutation.mutate({ currencyDecimalPlaces: places })}
+            />
+          </Field>
+        </SettingRow>
+      </RowPanel>
+      <SaveError mutation={symbolMutation} />
+      <SaveError mutation={decimalsMutation} />
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ErrorBanner } from '../../components/Banner';
+import { Reveal } from '../../components/ScrollArea';
+import { DomainError } from '../../domain/errors';
+import type { Settings } from '../../domain/settings';
+import type { Mutation } from '../../queries/databaseHooks';
+
+/** Says why a change was not saved. After a storage failure it offers to send the change again. */
+export function SaveError({
+  mutation,
+}: {
+  mutation: Mutation<Partial<Settings>>;
+}): ReactElement | null {
+  if (!mutation.isError) {
+    return null;
+  }
+  const retryAction = { label: 'Try again', onPress: () => mutation.mutate(mutation.variables) };
+  return (
+    <Reveal>
+      <ErrorBanner
+        error={mutation.error}
+        action={mutation.error instanceof DomainError ? undefined : retryAction}
+      />
+    </Reveal>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
+import { TextField } from '../../components/TextField';
+import type { AdjustmentKind, BillFormValues } from '../../domain/sessionForms';
+import { AmountField } from './AmountField';
+import { DateTimeField } from './DateTimeField';
+
+const ADJUSTMENT_SEGMENTS: Segment<AdjustmentKind>[] = [
+  { value: 'discount', label: 'Discount' },
+  { value: 'extra', label: 'Extra' },
+];
+
+export function PausedMinutesField(): ReactElement {
+  return (
+    <TextField
+      name="pausedMinutes"
+      label="Paused minutes"
+      hint="Paused time is not billed."
+      suffix="min"
+      inputMode="numeric"
+      selectTextOnFocus
+    />
+  );
+}
+
+export function TimesFields({ hasPause }: { hasPause: boolean }): ReactElement {
+  return (
+    <View className="gap-3">
+      <DateTimeField name="startedAt" />
+      <DateTimeField name="endedAt" />
+      {hasPause && <PausedMinutesField />}
+    </View>
+  );
+}
+
+export function AdjustmentFields(): ReactElement {
+  const { field } = useController<BillFormValues, 'adjustmentKind'>({ name: 'adjustmentKind' });
+  return (
+    <View className="gap-2">
+      <SegmentedControl
+        label="Discount or extra"
+        segments={ADJUSTMENT_SEGMENTS}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <AmountField
+        name="adjustmentAmount"
+        label="Amount"
+        placeholder="Amount"
+        isLabelHidden
+        suffix={field.value === 'discount' ? 'off' : 'more'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TypeBall } from '../../components/felt/Balls';
+import { Text } from '../../components/Text';
+import { TABLE_TYPE_LABELS, type TableType } from '../../domain/table';
+import { useFormatter } from '../../queries/settings';
+
+interface TypeAndRateProps {
+  type: TableType;
+  rateMinor: number;
+  isLarge?: boolean;
+}
+
+/** The type badge and hourly rate, on felt. */
+export function TypeAndRate({ type, rateMinor, isLarge = false }: TypeAndRateProps): ReactElement {
+  const { formatRate } = useFormatter();
+  const variant = isLarge ? 'bodyMedium' : 'small';
+  return (
+    <View className={`shrink flex-row flex-wrap items-center ${isLarge ? 'gap-x-2' : 'gap-x-1'}`}>
+      <View
+        className={`flex-row items-center gap-1 rounded-full bg-feltShadow py-px ${isLarge ? 'pl-1.5 pr-2.5' : 'pl-1 pr-1.5'}`}
+      >
+        <TypeBall type={type} diameter={isLarge ? 13 : 10} />
+        <Text variant={variant} color="onFelt">
+          {TABLE_TYPE_LABELS[type]}
+        </Text>
+      </View>
+      <Text variant={variant} color="onFelt">
+        {formatRate(rateMinor)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useSetToast } from '../../components/ToastProvider';
+import { getErrorMessage } from '../../domain/errorMessages';
+import { DomainError } from '../../domain/errors';
+
+interface Feedback {
+  showMessage: (message: string) => void;
+  /** For a failed write outside a form. */
+  showError: (error: Error) => void;
+  showUndo: (message: string, undo: () => Promise<void>) => void;
+}
+
+export function useFeedback(): Feedback {
+  const setToast = useSetToast();
+
+  function runUndo(undo: () => Promise<void>): void {
+    undo().catch((error: Error) => {
+      // A storage failure can pass, so Undo is offered again. A broken rule is final.
+      const onUndo = error instanceof DomainError ? undefined : () => runUndo(undo);
+      setToast({ message: getErrorMessage(error), isError: true, onUndo });
+    });
+  }
+
+  return {
+    showMessage: (message) => setToast({ message }),
+    showError: (error) => setToast({ message: getErrorMessage(error), isError: true }),
+    showUndo: (message, undo) => setToast({ message, onUndo: () => runUndo(undo) }),
+  };
+}

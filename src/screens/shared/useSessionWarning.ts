@@ -1,0 +1,27 @@
+import { CLOCK_CHANGED_MESSAGE } from '../../domain/errorMessages';
+import type { RunningSession } from '../../domain/session';
+import { isClockBehind, isLongRunning } from '../../domain/sessionClock';
+import { useCurrentTime } from '../../queries/useCurrentTime';
+
+const WARNINGS = {
+  clockBehind: {
+    message: CLOCK_CHANGED_MESSAGE,
+    detail: 'The device’s time is earlier than this session. Correct it, or change the start time.',
+  },
+  longRunning: {
+    message: 'Still playing?',
+    detail: 'This table started over 6 hours ago. You can correct the end time after Stop.',
+  },
+} as const;
+
+export function useSessionWarning(
+  session: RunningSession,
+): { message: string; detail: string } | null {
+  const warningName = useCurrentTime((currentTime) => {
+    if (isClockBehind(session, currentTime)) {
+      return 'clockBehind';
+    }
+    return isLongRunning(session, currentTime) ? 'longRunning' : null;
+  });
+  return warningName && WARNINGS[warningName];
+}

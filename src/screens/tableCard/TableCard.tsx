@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Felt } from '../../components/felt/Felt';
+import type { RunningSession } from '../../domain/session';
+import type { TableFields } from '../../domain/table';
+import type { CardActions } from './CardHeader';
+import { FreeContent } from './FreeContent';
+import { InUseContent } from './InUseContent';
+
+interface TableCardProps {
+  table: TableFields;
+  session: RunningSession | undefined;
+  width: number;
+  /** Without actions the card is a preview. */
+  actions?: CardActions;
+}
+
+export function TableCard({ table, session, width, actions }: TableCardProps): ReactElement {
+  return (
+    <View style={{ width }}>
+      <Felt variant={session ? 'inUse' : 'free'} className="min-h-[164px] grow">
+        {session ? (
+          <InUseContent tableName={table.name} session={session} width={width} actions={actions} />
+        ) : (
+          <FreeContent table={table} width={width} actions={actions} />
+        )}
+      </Felt>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../../components/useLayout';
+import type { RunningSession } from '../../domain/session';
+import type { Table } from '../../domain/table';
+import { isolateText } from '../../domain/text';
+import { useStartSessionMutation, useUndoStartMutation } from '../../queries/runningSessions';
+import { CARD_GAP } from '../../theme/layout';
+import { useChargeSheet } from '../chargeSheet/useChargeSheet';
+import { useStackNavigation } from '../routes';
+import { useFeedback } from '../shared/useFeedback';
+import { TableCard } from '../tableCard/TableCard';
+
+interface GridCardProps {
+  table: Table;
+  session: RunningSession | undefined;
+  onStop: (session: RunningSession, tableName: string) => void;
+}
+
+/** Memoised, so that a write re-renders only the card that it changes. */
+const GridCard = memo(function GridCard({ table, session, onStop }: GridCardProps): ReactElement {
+  const navigation = useStackNavigation();
+  const { cardWidth } = useLayout();
+  const { showError, showUndo } = useFeedback();
+  const startMutation = useStartSessionMutation();
+  const undoMutation = useUndoStartMutation();
+
+  function startSession(): void {
+    startMutation.mutate(table.id, {
+      onSuccess: (startedSession) =>
+        showUndo(`${isolateText(table.name)} started`, () =>
+          undoMutation.mutateAsync(startedSession),
+        ),
+      onError: showError,
+    });
+  }
+
+  const actions = {
+    onPress: () =>
+      session ? navigation.navigate('SessionDetail', { sessionId: session.id }) : startSession(),
+    onLongPress: () => navigation.navigate('EditTable', { tableId: table.id }),
+    onStop: () => session && onStop(session, table.name),
+  };
+  return <TableCard table={table} session={session} width={cardWidth} actions={actions} />;
+});
+
+interface TableGridProps {
+  tables: Table[];
+  sessions: RunningSession[];
+}
+
+export function TableGrid({ tables, sessions }: TableGridProps): ReactElement {
+  const { chargeSheet, openChargeSheet } = useChargeSheet();
+  return (
+    <View className="flex-row flex-wrap" style={{ gap: CARD_GAP }}>
+      {tables.map((table) => (
+        <GridCard
+          key={table.id}
+          table={table}
+          session={sessions.find((session) => session.tableId === table.id)}
+          onStop={openChargeSheet}
+        />
+      ))}
+      {chargeSheet}
+    </View>
+  );
+}

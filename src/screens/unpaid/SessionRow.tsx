@@ -1,0 +1,102 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { TypeBall } from '../../components/felt/Balls';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../components/useLayout';
+import type { SessionListItem } from '../../database/sessionLists';
+import { getAmountDueMinor } from '../../domain/charge';
+import type { Formatter } from '../../domain/formatter';
+import { isolateText } from '../../domain/text';
+import { MINUTE_MS } from '../../domain/time';
+import { formatDate, formatDuration, formatRelativeDate } from '../../domain/timeFormat';
+import { useFormatter } from '../../queries/settings';
+import { useToday } from '../../queries/useCurrentTime';
+import { useStackNavigation } from '../routes';
+
+/** A longer amount leaves too little room beside the button, so it goes above it. */
+const MAX_INLINE_AMOUNT_LENGTH = 7;
+
+function describeTimes(session: SessionListItem, formatter: Formatter, today: number): string {
+  const { startedAt, paidAt, billedMinutes } = session;
+  const duration = formatDuration(billedMinutes * MINUTE_MS).replaceAll(' ', '\u00a0');
+  if (paidAt === null) {
+    return `${formatRelativeDate(startedAt, today)} ${formatter.formatTime(startedAt)} · ${duration}`;
+  }
+  const playedOn = isSameDay(startedAt, paidAt) ? '' : ` on ${formatDate(startedAt, today)}`;
+  return `Paid ${formatter.formatTimestamp(paidAt, today)} · ${duration}${playedOn}`;
+}
+
+interface SessionRowProps {
+  session: SessionListItem;
+  onAction: () => void;
+}
+
+export function SessionRow({ session, onAction }: SessionRowProps): ReactElement {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const { isNarrow, isStacked } = useLayout();
+  const { playerName, tableName, note } = session;
+  const times = describeTimes(session, formatter, useToday());
+  const amount = formatter.formatMoney(getAmountDueMinor(session));
+  const isOwed = session.status === 'owed';
+  const isInline = isStacked || (isOwed && !isNarrow && amount.length <= MAX_INLINE_AMOUNT_LENGTH);
+
+  return (
+    <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
+      <Touchable
+        aria-label={[playerName, tableName, times, amount, note].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+        className={`min-h-[64px] justify-center gap-px self-stretch py-2.5 ${isStacked ? '' : 'flex-1'}`}
+      >
+        <View className="flex-row items-center gap-1.5">
+          <TypeBall type={session.tableType} />
+          <Text variant="bodyStrong" className="shrink">
+            {isolateText(playerName || tableName)}
+            {playerName !== '' && <Text color="textMuted">{` · ${isolateText(tableName)}`}</Text>}
+          </Text>
+        </View>
+        <Text variant="caption" color="textMuted">
+          {times}
+        </Text>
+        {note !== '' && (
+          <Text variant="caption" numberOfLines={2}>
+            {isolateText(note)}
+          </Text>
+        )}
+      </Touchable>
+      <View
+        className={
+          isInline
+            ? 'flex-row flex-wrap items-center justify-between gap-x-2.5 py-2'
+            : 'items-end pt-2.5'
+        }
+      >
+        <Text aria-hidden variant="largeStrong" isTabular>
+          {amount}
+        </Text>
+        {isOwed ? (
+          <Button
+            variant="tonal"
+            isCompact
+            label="Settle"
+            onPress={onAction}
+            className={isInline ? '' : 'mb-2.5 mt-1'}
+          />
+        ) : (
+          <Touchable
+            aria-label="Mark unpaid"
+            onPress={onAction}
+            className="-mt-1.5 min-h-11 justify-center"
+          >
+            <Text variant="captionStrong" color="primary">
+              Mark unpaid
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}

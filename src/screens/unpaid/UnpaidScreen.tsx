@@ -1,0 +1,45 @@
+import type { DrawerScreenProps } from '@react-navigation/drawer';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CONTENT_CLASS, Screen } from '../../components/Screen';
+import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
+import type { DrawerRoutes, UnpaidTab } from '../routes';
+import { OwedList } from './OwedList';
+import { SettleAllButton } from './SettleAllButton';
+import { SettledList } from './SettledList';
+import { useSelectedPlayer } from './useSelectedPlayer';
+
+const TAB_SEGMENTS: Segment<UnpaidTab>[] = [
+  { value: 'owed', label: 'Owed' },
+  { value: 'settled', label: 'Settled' },
+];
+
+export function UnpaidScreen({
+  route,
+  navigation,
+}: DrawerScreenProps<DrawerRoutes, 'Unpaid'>): ReactElement {
+  const tab = route.params?.tab ?? 'owed';
+  const [player, selectPlayer] = useSelectedPlayer();
+  return (
+    <Screen
+      title="Unpaid"
+      navigationButton="menu"
+      footer={tab === 'owed' && player && <SettleAllButton player={player} />}
+    >
+      <View className={`${CONTENT_CLASS} pb-2`}>
+        <SegmentedControl
+          role="tab"
+          label="Sessions"
+          segments={TAB_SEGMENTS}
+          value={tab}
+          onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+        />
+      </View>
+      {tab === 'owed' ? (
+        <OwedList player={player} onSelectPlayer={selectPlayer} />
+      ) : (
+        <SettledList />
+      )}
+    </Screen>
+  );
+}
