@@ -20,7 +20,12 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e',
+      testMatch: 'screenshots.ts',
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   webServer: {
     command: 'node dev/server.js',

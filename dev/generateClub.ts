@@ -44,12 +44,10 @@ const NOTES = ['League match', 'Doubles', 'Coaching', 'Birthday group', 'Club cu
 function createRandom(seed: number): Random {
   let state = seed;
   return () => {
-    /* eslint-disable no-bitwise -- The algorithm is defined on 32-bit integers. */
     state = (state + 0x6d2b79f5) | 0;
     let value = Math.imul(state ^ (state >>> 15), state | 1);
     value ^= value + Math.imul(value ^ (value >>> 7), value | 61);
     return ((value ^ (value >>> 14)) >>> 0) / 2 ** 32;
-    /* eslint-enable no-bitwise */
   };
 }
 

@@ -44,7 +44,9 @@ async function startPreview(): Promise<void> {
     getLocaleFormats,
     DateTimePicker,
   };
-  createRoot(document.getElementById('root') as HTMLElement).render(<App dependencies={dependencies} />);
+  createRoot(document.getElementById('root') as HTMLElement).render(
+    <App dependencies={dependencies} />,
+  );
 }
 
 startPreview();

@@ -39,13 +39,22 @@ const CANVASKIT_DIRECTORY = 'node_modules/canvaskit-wasm/bin/full';
 const ROUTES = new Map([
   ['/', { contentType: 'text/html', getBody: renderPage }],
   ['/styles.css', { contentType: 'text/css', getBody: compileStyles }],
-  ['/vendor/canvaskit.js', createFileRoute('text/javascript', `${CANVASKIT_DIRECTORY}/canvaskit.js`)],
-  ['/vendor/canvaskit.wasm', createFileRoute('application/wasm', `${CANVASKIT_DIRECTORY}/canvaskit.wasm`)],
+  [
+    '/vendor/canvaskit.js',
+    createFileRoute('text/javascript', `${CANVASKIT_DIRECTORY}/canvaskit.js`),
+  ],
+  [
+    '/vendor/canvaskit.wasm',
+    createFileRoute('application/wasm', `${CANVASKIT_DIRECTORY}/canvaskit.wasm`),
+  ],
   [
     '/vendor/sql-wasm-browser.wasm',
     createFileRoute('application/wasm', 'node_modules/sql.js/dist/sql-wasm-browser.wasm'),
   ],
-  ...fontNames.map((name) => [`/fonts/${name}.ttf`, createFileRoute('font/ttf', `assets/fonts/${name}.ttf`)]),
+  ...fontNames.map((name) => [
+    `/fonts/${name}.ttf`,
+    createFileRoute('font/ttf', `assets/fonts/${name}.ttf`),
+  ]),
 ]);
 
 function serveRoute(request, response, next) {
@@ -54,12 +63,17 @@ function serveRoute(request, response, next) {
     next();
     return;
   }
-  route.getBody().then((body) => response.setHeader('Content-Type', route.contentType).end(body), next);
+  route
+    .getBody()
+    .then((body) => response.setHeader('Content-Type', route.contentType).end(body), next);
 }
 
 async function startServer() {
   const origin = `http://${HOST}:${PORT}`;
-  const config = await Metro.loadConfig({ config: path.join(__dirname, 'metro.config.js'), port: PORT });
+  const config = await Metro.loadConfig({
+    config: path.join(__dirname, 'metro.config.js'),
+    port: PORT,
+  });
   await Metro.runServer(config, { host: HOST, unstable_extraMiddleware: [serveRoute] });
   console.log('Bundling the preview…');
   const response = await fetch(origin + BUNDLE_URL);

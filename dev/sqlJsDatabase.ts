@@ -21,13 +21,19 @@ function assertPortableCall(sql: string, parameters: readonly SqlValue[]): void 
   }
 }
 
+/** The phone's driver binds a whole number as INTEGER; sql.js binds one over 32 bits as REAL. */
+function toBindValue(value: SqlValue): SqlValue | bigint {
+  return typeof value === 'number' && Number.isInteger(value) ? BigInt(value) : value;
+}
+
 export function createSqlJsDatabase(connection: SqlJsConnection): Database {
   return {
     execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Row[] {
       assertPortableCall(sql, parameters);
       const statement = connection.prepare(sql);
       try {
-        statement.bind([...parameters]);
+        // sql.js accepts a bigint, but its type definitions do not.
+        statement.bind(parameters.map(toBindValue) as SqlValue[]);
         const rows: Row[] = [];
         while (statement.step()) {
           rows.push(statement.getAsObject() as Row);

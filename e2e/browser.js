@@ -2,7 +2,9 @@ const { execFileSync } = require('node:child_process');
 
 /** CHROMIUM_PATH, or else the `chromium` command on PATH. */
 function getChromiumPath() {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  return (
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
+  );
 }
 
 exports.launchOptions = {

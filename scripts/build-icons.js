@@ -2,6 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const { launchOptions } = require('../e2e/browser');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const ANDROID_RESOURCES = path.join(ROOT_DIRECTORY, 'android/app/src/main/res');
@@ -80,9 +81,7 @@ function listIosImages() {
 }
 
 async function buildIcons() {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
   for (const { outputPath, svg, sizePx } of [...listAndroidImages(), ...listIosImages()]) {
     await page.setViewportSize({ width: sizePx, height: sizePx });

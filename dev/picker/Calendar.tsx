@@ -24,13 +24,25 @@ interface CalendarProps {
 
 export function Calendar({ value, onChange }: CalendarProps): ReactElement {
   const [month, setMonth] = useState(() => startOfMonth(value));
-  const dates = Array.from({ length: CELL_COUNT }, (_, index) => addDays(startOfISOWeek(month), index));
+  const dates = Array.from({ length: CELL_COUNT }, (_, index) =>
+    addDays(startOfISOWeek(month), index),
+  );
   return (
     <View>
       <View className="flex-row items-center justify-between">
-        <IconButton label="Previous month" icon={ChevronLeft} isRepeatable onPress={() => setMonth(addMonths(month, -1))} />
+        <IconButton
+          label="Previous month"
+          icon={ChevronLeft}
+          isRepeatable
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
         <Text variant="largeStrong">{format(month, 'MMMM yyyy')}</Text>
-        <IconButton label="Next month" icon={ChevronRight} isRepeatable onPress={() => setMonth(addMonths(month, 1))} />
+        <IconButton
+          label="Next month"
+          icon={ChevronRight}
+          isRepeatable
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
       </View>
       <View className="flex-row flex-wrap">
         {dates.slice(0, 7).map((date) => (
@@ -50,7 +62,10 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
               onPress={() => onChange(date)}
               className={`h-11 rounded-xl ${CELL_CLASS} ${isSelected ? 'bg-primary' : ''}`}
             >
-              <Text variant={isSameMonth(date, month) ? 'bodyMedium' : 'caption'} color={isSelected ? 'surface' : unselectedColor}>
+              <Text
+                variant={isSameMonth(date, month) ? 'bodyMedium' : 'caption'}
+                color={isSelected ? 'surface' : unselectedColor}
+              >
                 {date.getDate()}
               </Text>
             </Touchable>

@@ -30,7 +30,11 @@ interface TimeInputProps {
   onChange: (value: Date | null) => void;
 }
 
-export function TimeInput({ initialValue, uses24HourClock, onChange }: TimeInputProps): ReactElement {
+export function TimeInput({
+  initialValue,
+  uses24HourClock,
+  onChange,
+}: TimeInputProps): ReactElement {
   const [parts, setParts] = useState<TimeParts>({
     hour: format(initialValue, uses24HourClock ? 'HH' : 'h'),
     minute: format(initialValue, 'mm'),
@@ -65,7 +69,12 @@ export function TimeInput({ initialValue, uses24HourClock, onChange }: TimeInput
         {renderInput('minute', 'Minute')}
       </View>
       {!uses24HourClock && (
-        <SegmentedControl label="Morning or afternoon" segments={PERIOD_SEGMENTS} value={parts.period} onChange={(period) => changePart('period', period)} />
+        <SegmentedControl
+          label="Morning or afternoon"
+          segments={PERIOD_SEGMENTS}
+          value={parts.period}
+          onChange={(period) => changePart('period', period)}
+        />
       )}
     </Field>
   );

@@ -1,16 +1,10 @@
+import type { PlayerBalance } from '../domain/ledger';
 import { getNameKey } from '../domain/text';
 import { PAGE_SIZE, type Database } from './database';
 import { AMOUNT_DUE_SQL } from './sessionRows';
 
 const MAX_SUGGESTION_COUNT = 5;
 const MAX_CODE_POINT = '\u{10ffff}';
-
-export interface PlayerBalance {
-  playerNameKey: string;
-  /** As typed on the player's oldest owed session. */
-  playerName: string;
-  totalMinor: number;
-}
 
 /** One page of the named players who owe, largest balance first, after previousItem. */
 export function listPlayerBalances(

@@ -1,16 +1,8 @@
 import type { FinishedSession } from '../domain/session';
+import type { SessionListItem, SessionTotal } from '../domain/ledger';
 import { ALL_TIME, type Interval } from '../domain/time';
 import { PAGE_SIZE, selectOne, type Database, type SqlValue } from './database';
 import { AMOUNT_DUE_SQL, SESSION_COLUMNS_SQL } from './sessionRows';
-
-export interface SessionListItem extends FinishedSession {
-  tableName: string;
-}
-
-export interface SessionTotal {
-  sessionCount: number;
-  totalMinor: number;
-}
 
 interface Filter {
   sql: string;

@@ -1,4 +1,5 @@
-import { listPlayerBalances, listPlayerSuggestions, type PlayerBalance } from '../database/players';
+import { listPlayerBalances, listPlayerSuggestions } from '../database/players';
+import type { PlayerBalance } from '../domain/ledger';
 import { useDatabaseQuery, usePagedQuery, type PagedList } from './databaseHooks';
 
 export function usePlayerBalancesQuery(): PagedList<PlayerBalance> {

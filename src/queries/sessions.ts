@@ -3,10 +3,9 @@ import {
   getPaidTotal,
   listOwedSessions,
   listPaidSessions,
-  type SessionListItem,
-  type SessionTotal,
 } from '../database/sessionLists';
 import { findSession } from '../database/sessionRows';
+import type { SessionListItem, SessionTotal } from '../domain/ledger';
 import type { Session } from '../domain/session';
 import type { Interval } from '../domain/time';
 import { useDatabaseQuery, usePagedQuery, type PagedList } from './databaseHooks';

@@ -85,7 +85,9 @@ describe.each([
   });
 
   test('divides bound whole numbers as integers', () => {
-    expect(database.execute('SELECT ? / ? AS quotient', [7, 2])).toEqual([{ quotient: 3 }]);
+    expect(database.execute('SELECT ? / ? AS quotient', [1_800_000_000_500, 1000])).toEqual([
+      { quotient: 1_800_000_000 },
+    ]);
   });
 
   test('rejects an undefined parameter', () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Chip } from '../../components/Chip';
-import type { PlayerBalance } from '../../database/players';
+import type { PlayerBalance } from '../../domain/ledger';
 import { usePlayerBalancesQuery } from '../../queries/players';
 import { useFormatter } from '../../queries/settings';
 

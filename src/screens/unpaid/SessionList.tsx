@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CONTENT_CLASS, SCROLL_END_CLASS } from '../../components/Screen';
-import type { SessionListItem } from '../../database/sessionLists';
+import type { SessionListItem } from '../../domain/ledger';
 import type { PagedList } from '../../queries/databaseHooks';
 import { SessionRow } from './SessionRow';
 

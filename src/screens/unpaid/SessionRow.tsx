@@ -6,7 +6,7 @@ import { TypeBall } from '../../components/felt/Balls';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLayout } from '../../components/useLayout';
-import type { SessionListItem } from '../../database/sessionLists';
+import type { SessionListItem } from '../../domain/ledger';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { Formatter } from '../../domain/formatter';
 import { isolateText } from '../../domain/text';

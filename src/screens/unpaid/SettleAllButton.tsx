@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import type { PlayerBalance } from '../../database/players';
+import type { PlayerBalance } from '../../domain/ledger';
 import { isolateText } from '../../domain/text';
 import { useFormatter } from '../../queries/settings';
 import { usePaymentActions } from '../shared/usePaymentActions';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FittedAmount } from '../../components/FittedAmount';
 import { Text } from '../../components/Text';
-import type { SessionTotal } from '../../database/sessionLists';
+import type { SessionTotal } from '../../domain/ledger';
 import { useFormatter } from '../../queries/settings';
 import type { ColorName } from '../../theme/tokens';
 

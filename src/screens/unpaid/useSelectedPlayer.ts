@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { PlayerBalance } from '../../database/players';
+import type { PlayerBalance } from '../../domain/ledger';
 import { useOwedTotalQuery } from '../../queries/sessions';
 
 /** The player whose debts are listed, with the current balance. It clears when the last is paid. */
