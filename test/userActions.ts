@@ -40,3 +40,23 @@ export async function openScreen(name) {
   // Under Jest the drawer's native animation never reveals its content.
   await tapElement(screen.getByRole('button', { name, includeHiddenElements: true }));
 }
+
+export function openSessionDetail(tableName = 'Table 1') {
+  return tapElement(getCard(tableName));
+}
+
+/** The label and value of a read-only row on the charge sheet or Session Detail. */
+export function getDetailRow(label) {
+  return screen.getByText(label).parent;
+}
+
+export function getChargeSheet() {
+  return screen.getByLabelText(/ · Charge$/);
+}
+
+/** The accessible names of the matching controls, in screen order. */
+export function listControlNames(name, role = 'button') {
+  return screen
+    .queryAllByRole(role, { name })
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+}
