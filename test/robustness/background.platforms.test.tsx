@@ -20,6 +20,7 @@ test('no timer runs in the background', async () => {
   await advanceTimers(2000);
 
   await setAppState('background');
+  await advanceTimers(0);
 
   expect(jest.getTimerCount()).toBe(0);
 });
