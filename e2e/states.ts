@@ -134,6 +134,7 @@ const EXTREME_STATES = {
 
 function listStates(clubName, stepsByName) {
   return Object.entries(stepsByName).map(([name, steps]) => ({
+    clubName,
     name: `${clubName}-${name}`,
     // React logs each error that reaches the error boundary.
     expectedError: name.startsWith('error-') ? /ErrorBoundary/ : null,

@@ -13,6 +13,7 @@ import { ScrollArea } from '../components/ScrollArea';
 import { Tag } from '../components/Tag';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useLayout } from '../components/useLayout';
 import { IsVisibleContext } from '../queries/databaseHooks';
 import { useRunningSessionsQuery } from '../queries/runningSessions';
 import { useOwedTotalQuery } from '../queries/sessions';
@@ -22,7 +23,7 @@ import { SCREEN_MARGIN } from '../theme/layout';
 
 function InUseTag(): ReactElement | null {
   const runningCount = useRunningSessionsQuery().length;
-  return runningCount > 0 ? <Tag tone="primary" label={`${runningCount} in use`} /> : null;
+  return runningCount > 0 ? <Tag tone="neutral" label={`${runningCount} in use`} /> : null;
 }
 
 function OwedTag(): ReactElement | null {
@@ -45,16 +46,17 @@ export function getDrawerWidth(windowWidth: number): number {
 export function DrawerContent({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
-  const contentWidth = getDrawerWidth(useWindowDimensions().width) - 2 * SCREEN_MARGIN;
+  const { isNarrow } = useLayout();
+  const drawerWidth = getDrawerWidth(useWindowDimensions().width);
   return (
     <View
       aria-hidden={!isOpen}
       className="flex-1"
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
     >
       <ScrollArea className="gap-1 p-4">
-        <SnookerTable width={contentWidth} />
-        <Text variant="title" className="px-1 pb-3 pt-4">
+        <SnookerTable width={drawerWidth - insets.left - 2 * SCREEN_MARGIN} />
+        <Text variant={isNarrow ? 'heading' : 'title'} className="px-1 pb-3 pt-4">
           Snooker Table Billing
         </Text>
         <IsVisibleContext value={isOpen}>
@@ -65,7 +67,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
               <Touchable
                 key={name}
                 aria-label={name}
-                accessibilityState={{ selected: isCurrent }}
+                accessibilityHint={isCurrent ? 'Current screen' : undefined}
                 focusable={isOpen}
                 onPress={() => (isCurrent ? navigation.closeDrawer() : navigation.navigate(name))}
                 className={`min-h-[54px] flex-row flex-wrap content-center items-center gap-x-3.5 rounded-button px-3.5 py-2 ${isCurrent ? 'bg-primaryMuted' : ''}`}
@@ -79,7 +81,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
             );
           })}
         </IsVisibleContext>
-        <View className="mt-auto flex-row items-center gap-2 px-3.5 pb-2 pt-4">
+        <View className="mt-auto flex-row items-center gap-2 pb-2 pl-3.5 pt-4">
           <Icon glyph={Lock} size={15} color="textMuted" />
           <Text variant="caption" color="textMuted" className="shrink">
             Everything stays on this device

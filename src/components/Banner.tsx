@@ -23,13 +23,14 @@ interface BannerProps {
   tone: keyof typeof TONES;
   message: string;
   detail?: string;
+  cause?: Error;
   action?: BannerAction;
 }
 
-export function Banner({ tone, message, detail, action }: BannerProps): ReactElement {
+export function Banner({ tone, message, detail, cause, action }: BannerProps): ReactElement {
   const { className, icon, color } = TONES[tone];
   const isAlert = tone !== 'info';
-  useAnnouncement(isAlert ? message : undefined);
+  useAnnouncement(isAlert ? message : undefined, cause);
   return (
     <View className={`flex-row gap-2.5 rounded-xl px-3.5 py-2.5 ${className}`}>
       <View className="pt-0.5">
@@ -71,5 +72,7 @@ interface ErrorBannerProps {
 
 /** The user's text for `error`, or nothing if it is null. */
 export function ErrorBanner({ error, action }: ErrorBannerProps): ReactElement | null {
-  return error && <Banner tone="error" message={getErrorMessage(error)} action={action} />;
+  return (
+    error && <Banner tone="error" message={getErrorMessage(error)} cause={error} action={action} />
+  );
 }

@@ -15,6 +15,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** Tells a screen reader which of several buttons with this label it is. */
+  hint?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconGlyph;
@@ -26,6 +28,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  hint,
   onPress,
   variant = 'primary',
   icon,
@@ -39,6 +42,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={hint}
       disabled={isDisabled}
       onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-button px-3 ${sizeClass} ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}

@@ -31,10 +31,15 @@ export function Chip({
       {...props}
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${isActive ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${isActive ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
       >
         {icon && <Icon glyph={icon} size={16} color={color} />}
-        <Text variant="bodyMedium" color={color} className="shrink">
+        <Text
+          variant="bodyMedium"
+          color={color}
+          numberOfLines={value ? 1 : undefined}
+          className={value ? 'max-w-36' : 'shrink'}
+        >
           {label}
         </Text>
         {value && (

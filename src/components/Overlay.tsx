@@ -27,23 +27,38 @@ interface OverlayProps {
   progress: SharedValue<number>;
   /** Called for a tap on the scrim and for Android's back button. */
   onDismiss: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 
 /** The modal window and scrim under a Dialog or Sheet. It is open while mounted. */
-export function Overlay({ label, progress, onDismiss, children }: OverlayProps): ReactElement {
+export function Overlay({
+  label,
+  progress,
+  onDismiss,
+  onShow,
+  children,
+}: OverlayProps): ReactElement {
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={onShow}
       aria-label={label}
       onRequestClose={onDismiss}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Touchable aria-hidden role="none" tabIndex={-1} onPress={onDismiss} className="flex-1" />
+        <Touchable
+          aria-hidden
+          accessible={false}
+          role="none"
+          tabIndex={-1}
+          onPress={onDismiss}
+          className="flex-1"
+        />
       </Animated.View>
       <KeyboardArea>{children}</KeyboardArea>
     </Modal>

@@ -15,6 +15,8 @@ export const CONTENT_CLASS = 'w-full max-w-content self-center px-4';
 /** Ends scrolling content with room for the bottom inset and a toast. */
 export const SCROLL_END_CLASS = 'pb-28';
 
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 const NAVIGATION_BUTTONS = {
   menu: { label: 'Open menu', icon: Menu },
   back: { label: 'Back', icon: ArrowLeft },
@@ -53,7 +55,12 @@ export function Screen(props: ScreenProps): ReactElement {
       >
         <View className="min-h-[60px] flex-row items-center gap-1 py-1 pl-2 pr-3">
           <IconButton {...NAVIGATION_BUTTONS[navigationButton]} onPress={navigate} />
-          <Text role="heading" variant="title" numberOfLines={2} className="flex-1 pl-1">
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            numberOfLines={2}
+            className="flex-1 pl-1"
+          >
             {title}
           </Text>
           {headerActions}

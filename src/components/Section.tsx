@@ -11,7 +11,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <View className="gap-2">
-      <View className="min-h-7 flex-row flex-wrap items-center justify-between">
+      <View className="min-h-7 flex-row flex-wrap content-center items-center justify-between">
         <Text role="heading" variant="overline" color="textMuted">
           {title}
         </Text>

@@ -27,12 +27,12 @@ export function SegmentedControl<Value extends string | number>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const { isNarrow } = useLayout();
-  const textVariant = isNarrow && segments.length > 2 ? 'captionMedium' : 'bodyMedium';
+  const isDense = isNarrow && segments.length > 2;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className="flex-row flex-wrap rounded-button bg-surfaceMuted"
+      className={`flex-row flex-wrap rounded-button bg-surfaceMuted ${isDense ? 'px-0.5' : ''}`}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
@@ -43,14 +43,17 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={segment.label}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(segment.value)}
-            className={`min-h-12 grow p-1 ${segments.length === 2 ? 'min-w-[50%]' : ''}`}
+            className={`min-h-12 grow ${isDense ? 'px-0.5 py-1' : 'p-1'} ${segments.length === 2 ? 'min-w-[50%]' : ''}`}
           >
             <View
-              className={`grow flex-row items-center justify-center gap-2 rounded-[10px] px-1.5 py-1 ${isSelected ? 'bg-surface' : ''}`}
+              className={`grow flex-row items-center justify-center gap-2 rounded-[10px] px-0.5 py-1 ${isSelected ? 'bg-surface' : ''}`}
               style={isSelected && { boxShadow: shadows.control }}
             >
               {segment.leading}
-              <Text variant={textVariant} color={isSelected ? 'text' : 'textMuted'}>
+              <Text
+                variant={isDense ? 'captionMedium' : 'bodyMedium'}
+                color={isSelected ? 'text' : 'textMuted'}
+              >
                 {segment.label}
               </Text>
             </View>

@@ -22,11 +22,13 @@ interface SheetProps {
   hasUnsavedInput?: boolean;
   /** Called when the sheet has slid out after a dismissal. */
   onClose: () => void;
+  /** Focus a field here: on Android, autoFocus runs before the window can open the keyboard. */
+  onShow?: () => void;
   children: ReactNode;
 }
 
 export function Sheet(props: SheetProps): ReactElement {
-  const { title, header, footer, hasUnsavedInput = false, onClose, children } = props;
+  const { title, header, footer, hasUnsavedInput = false, onClose, onShow, children } = props;
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const progress = useEntryProgress();
@@ -59,7 +61,7 @@ export function Sheet(props: SheetProps): ReactElement {
   }
 
   return (
-    <Overlay label={title} progress={progress} onDismiss={dismiss}>
+    <Overlay label={title} progress={progress} onDismiss={dismiss} onShow={onShow}>
       <View style={[styles.frame, { paddingTop: insets.top + 12 }]}>
         <Animated.View
           style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}

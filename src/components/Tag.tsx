@@ -2,17 +2,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
-const BACKGROUND_CLASSES = { primary: 'bg-primaryMuted', danger: 'bg-dangerMuted' } as const;
+const TONES = {
+  neutral: { className: 'bg-surface', color: 'primary' },
+  primary: { className: 'bg-primaryMuted', color: 'primary' },
+  danger: { className: 'bg-dangerMuted', color: 'danger' },
+} as const;
 
 interface TagProps {
   label: string;
-  tone: keyof typeof BACKGROUND_CLASSES;
+  tone: keyof typeof TONES;
 }
 
 export function Tag({ label, tone }: TagProps): ReactElement {
   return (
-    <View className={`rounded-lg px-2.5 py-1 ${BACKGROUND_CLASSES[tone]}`}>
-      <Text variant="smallStrong" color={tone} isTabular>
+    <View className={`rounded-lg px-2.5 py-1 ${TONES[tone].className}`}>
+      <Text variant="smallStrong" color={TONES[tone].color} isTabular>
         {label}
       </Text>
     </View>

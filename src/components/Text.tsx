@@ -10,6 +10,7 @@ const VARIANT_CLASSES = {
   title: 'font-display text-24',
   heading: 'font-display text-19',
   tableName: 'font-display text-18',
+  tableNameSmall: 'font-display text-15',
   large: 'font-inter text-17',
   largeMedium: 'font-interMedium text-17',
   largeStrong: 'font-interSemiBold text-17',

@@ -83,12 +83,17 @@ export function TextField({
           importantForAutofill="no"
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          className="min-h-12 min-w-0 flex-1 px-0 py-3 font-inter text-text"
+          className={`min-w-0 flex-1 px-0 py-3 font-inter text-text ${inputProps.multiline ? 'min-h-32' : 'min-h-12'}`}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           style={styles.input}
           {...inputProps}
         />
         {(suffix ?? lengthLimit) !== undefined && (
-          <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'}>
+          <Text
+            variant="caption"
+            color={isTooLong ? 'danger' : 'textMuted'}
+            className={inputProps.multiline ? 'self-end pb-2.5' : ''}
+          >
             {suffix ?? `${length}/${lengthLimit}`}
           </Text>
         )}

@@ -1,6 +1,5 @@
 import { useContext, useId, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
-import { getMonotonicTime } from './monotonicTime';
 import { TapGuardContext } from './tapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
@@ -19,10 +18,11 @@ export function Touchable({
   const acceptTap = useContext(TapGuardContext);
   const controlId = useId();
 
-  function handlePress({ nativeEvent }: GestureResponderEvent): void {
-    // A screen reader's or keyboard's activation has no coordinates.
-    const { pageX: x = 0, pageY: y = 0 } = nativeEvent;
-    if (acceptTap({ controlId, x, y, time: getMonotonicTime(), isRepeatable })) {
+  function handlePress({ nativeEvent, timeStamp }: GestureResponderEvent): void {
+    // The touch's own timestamp is unaffected by a write that blocks the JS thread.
+    // A screen reader's or keyboard's activation has no coordinates, and only the event's timeStamp.
+    const { pageX: x = 0, pageY: y = 0, timestamp: time = timeStamp } = nativeEvent;
+    if (acceptTap({ controlId, x, y, time, isRepeatable })) {
       onPress?.();
     }
   }

@@ -7,7 +7,7 @@ export interface Tap {
   controlId: string;
   x: number;
   y: number;
-  /** Monotonic milliseconds. */
+  /** Milliseconds. The origin differs between a touch and a screen reader's activation. */
   time: number;
   /** A stepper, where every tap counts. */
   isRepeatable: boolean;
@@ -17,7 +17,7 @@ export interface Tap {
 export type TapGuard = (tap: Tap) => boolean;
 
 function isSecondTap(previous: Tap, tap: Tap): boolean {
-  if (tap.time - previous.time >= DOUBLE_TAP_INTERVAL_MS) {
+  if (Math.abs(tap.time - previous.time) >= DOUBLE_TAP_INTERVAL_MS) {
     return false;
   }
   if (tap.controlId === previous.controlId) {

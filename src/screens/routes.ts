@@ -11,9 +11,11 @@ import type {
 
 export type UnpaidTab = 'owed' | 'settled';
 
+export type PaidFilterName = 'all' | 'cashUp' | 'today' | 'yesterday' | 'custom';
+
 export type DrawerRoutes = {
   Tables: undefined;
-  Unpaid: { tab: UnpaidTab } | undefined;
+  Unpaid: { tab?: UnpaidTab; paidFilter?: PaidFilterName } | undefined;
   Reports: undefined;
   Settings: undefined;
 };

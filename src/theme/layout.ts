@@ -5,8 +5,6 @@ export const MAX_CONTENT_WIDTH = 640;
 
 const MIN_CARD_WIDTH = 156;
 const MIN_WIDE_CARD_WIDTH = 196;
-/** Advance width of a bold tabular Inter digit, in em, with a margin for currency letters. */
-const CHARACTER_WIDTH_EM = 0.66;
 
 export interface Viewport {
   /** Inside the safe area. */
@@ -40,8 +38,16 @@ export function getLayout({ width, fontScale }: Viewport): Layout {
   };
 }
 
+/** An upper estimate of the advance width in bold tabular Inter, in em. */
+function getCharacterWidth(character: string): number {
+  if (/[\s.,'’]/.test(character)) {
+    return 0.3;
+  }
+  return /[\d£$a-ln-vx-z]/.test(character) ? 0.67 : 1;
+}
+
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return text.length * CHARACTER_WIDTH_EM * fontSize;
+  return [...text].reduce((width, character) => width + getCharacterWidth(character), 0) * fontSize;
 }
 
 /** The largest font size, up to maxFontSize, at which `text` fits availableWidth on one line. */

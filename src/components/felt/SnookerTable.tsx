@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { drawSnookerLayout } from './drawBalls';
-import { getRailWidth } from './drawFelt';
 import { DrawnImage } from './DrawnImage';
 import { Felt } from './Felt';
 
@@ -14,7 +13,7 @@ export function SnookerTable({ width }: { width: number }): ReactElement {
         <DrawnImage
           {...size}
           name="snooker-layout"
-          draw={(canvas) => drawSnookerLayout(canvas, size, getRailWidth(size))}
+          draw={(canvas) => drawSnookerLayout(canvas, size)}
         />
       </Felt>
     </View>

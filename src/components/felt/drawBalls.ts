@@ -2,6 +2,7 @@ import { Skia, TileMode, type SkCanvas } from '@shopify/react-native-skia';
 import type { TableType } from '../../domain/table';
 import { ballColors, colors } from '../../theme/tokens';
 import type { Size } from '../useMeasuredSize';
+import { RAIL_WIDTH } from './drawFelt';
 import { createPaint, createStroke } from './offscreenImage';
 
 const { red, yellow, green, brown, blue, pink, purple, orange, maroon, black, white } = ballColors;
@@ -80,12 +81,12 @@ export function drawRack(canvas: SkCanvas, { width, height }: Size, type: TableT
 }
 
 /** The markings and balls of a snooker table before the break. */
-export function drawSnookerLayout(canvas: SkCanvas, { width, height }: Size, inset: number): void {
+export function drawSnookerLayout(canvas: SkCanvas, { width, height }: Size): void {
   const radius = width / 62;
   const [baulkX, y, dRadius] = [0.24 * width, height / 2, 0.165 * height];
   const marking = createStroke(colors.feltMarking, 1);
   const dBounds = Skia.XYWHRect(baulkX - dRadius, y - dRadius, 2 * dRadius, 2 * dRadius);
-  canvas.drawLine(baulkX, inset, baulkX, height - inset, marking);
+  canvas.drawLine(baulkX, RAIL_WIDTH, baulkX, height - RAIL_WIDTH, marking);
   canvas.drawArc(dBounds, 90, 180, false, marking);
   drawBallOnCloth(canvas, { x: baulkX, y: y - dRadius, radius }, green);
   drawBallOnCloth(canvas, { x: baulkX, y, radius }, brown);

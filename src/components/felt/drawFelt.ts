@@ -18,6 +18,7 @@ export const CLOTH_COLORS = {
 
 export type FeltVariant = keyof typeof CLOTH_COLORS;
 
+export const RAIL_WIDTH = 6;
 const NOISE_TILE_SIZE = 96;
 
 let noiseTile: SkImage | undefined;
@@ -28,11 +29,6 @@ function getNoiseTile(): SkImage {
     canvas.drawPaint(createPaint(noise));
   });
   return noiseTile;
-}
-
-/** 6 points on a card, and wider on a large panel. */
-export function getRailWidth({ width, height }: Size): number {
-  return Math.min(width, height) > 200 ? 8 : 6;
 }
 
 function drawRail(canvas: SkCanvas, { height }: Size): void {
@@ -46,11 +42,14 @@ function drawRail(canvas: SkCanvas, { height }: Size): void {
   canvas.drawPaint(createPaint(gradient));
 }
 
-function drawCloth(canvas: SkCanvas, size: Size, variant: FeltVariant): void {
-  const { width, height } = size;
-  const rail = getRailWidth(size);
+function drawCloth(canvas: SkCanvas, { width, height }: Size, variant: FeltVariant): void {
   const { center, edge } = CLOTH_COLORS[variant];
-  const cloth = Skia.XYWHRect(rail, rail, width - 2 * rail, height - 2 * rail);
+  const cloth = Skia.XYWHRect(
+    RAIL_WIDTH,
+    RAIL_WIDTH,
+    width - 2 * RAIL_WIDTH,
+    height - 2 * RAIL_WIDTH,
+  );
   const gradient = Skia.Shader.MakeRadialGradient(
     Skia.Point(width / 2, height * 0.45),
     Math.hypot(width, height) / 2,
@@ -73,25 +72,28 @@ function drawCloth(canvas: SkCanvas, size: Size, variant: FeltVariant): void {
   noisePaint.setAlphaf(0.35);
   canvas.drawRect(cloth, noisePaint);
 
-  const cushion = Skia.XYWHRect(rail + 1.5, rail + 1.5, cloth.width - 3, cloth.height - 3);
+  const cushion = Skia.XYWHRect(
+    RAIL_WIDTH + 1.5,
+    RAIL_WIDTH + 1.5,
+    cloth.width - 3,
+    cloth.height - 3,
+  );
   canvas.drawRect(cushion, createStroke(colors.feltShadow, 3));
 }
 
-function drawPockets(canvas: SkCanvas, size: Size): void {
-  const { width, height } = size;
-  const rail = getRailWidth(size);
-  const cornerInset = rail + 2.5;
+function drawPockets(canvas: SkCanvas, { width, height }: Size): void {
+  const cornerInset = RAIL_WIDTH + 2.5;
   const centers = [
     [cornerInset, cornerInset],
-    [width / 2, rail + 0.5],
+    [width / 2, RAIL_WIDTH + 0.5],
     [width - cornerInset, cornerInset],
     [cornerInset, height - cornerInset],
-    [width / 2, height - rail - 0.5],
+    [width / 2, height - RAIL_WIDTH - 0.5],
     [width - cornerInset, height - cornerInset],
   ] as const;
   for (const [x, y] of centers) {
-    canvas.drawCircle(x, y, rail - 0.5, createPaint(colors.scoreboard));
-    canvas.drawCircle(x, y, rail - 0.5, createStroke(colors.accent, 1));
+    canvas.drawCircle(x, y, RAIL_WIDTH - 0.5, createPaint(colors.scoreboard));
+    canvas.drawCircle(x, y, RAIL_WIDTH - 0.5, createStroke(colors.accent, 1));
   }
 }
 

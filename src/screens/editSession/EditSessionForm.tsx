@@ -1,14 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Columns } from '../../components/Columns';
 import { Field } from '../../components/Field';
 import { SaveFooter } from '../../components/SaveFooter';
 import { CONTENT_CLASS, Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { TextField } from '../../components/TextField';
 import type { FinishedSession } from '../../domain/session';
-import { MAX_NOTE_LENGTH } from '../../domain/text';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/text';
 import { useEditSessionMutation } from '../../queries/finishedSessions';
 import { PlayerField } from '../shared/PlayerField';
 import { AdjustmentFields, TimesFields } from '../shared/SessionFields';
@@ -37,10 +36,10 @@ export function EditSessionForm({ session }: { session: FinishedSession }): Reac
           <Field label="Discount or extra">
             <AdjustmentFields />
           </Field>
-          <Columns>
-            <TextField name="frames" label="Frames" inputMode="numeric" selectTextOnFocus />
-            <PlayerField label="Player" />
-          </Columns>
+
+          <TextField name="frames" label="Frames" inputMode="numeric" />
+          <PlayerField label="Player" lengthLimit={MAX_NAME_LENGTH} />
+
           <TextField name="note" label="Note" multiline lengthLimit={MAX_NOTE_LENGTH} />
         </ScrollArea>
       </FormProvider>

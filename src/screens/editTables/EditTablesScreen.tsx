@@ -23,7 +23,7 @@ import { TableRow } from '../shared/TableRow';
 import { useFeedback } from '../shared/useFeedback';
 
 export function EditTablesScreen({ navigation }: StackScreenProps<'EditTables'>): ReactElement {
-  const { showError, showMessage } = useFeedback();
+  const { getSilentWriteCallbacks, showError, showMessage } = useFeedback();
   const tables = useTablesQuery();
   const reorderMutation = useReorderTableMutation();
   const restoreMutation = useRestoreTableMutation();
@@ -35,7 +35,10 @@ export function EditTablesScreen({ navigation }: StackScreenProps<'EditTables'>)
   }
 
   function reorderTable(table: Table, offset: -1 | 1): void {
-    reorderMutation.mutate({ tableId: table.id, offset }, { onError: showError });
+    reorderMutation.mutate(
+      { tableId: table.id, offset },
+      getSilentWriteCallbacks(reorderMutation.isError),
+    );
   }
 
   function restoreTable(table: Table): void {
@@ -93,6 +96,7 @@ export function EditTablesScreen({ navigation }: StackScreenProps<'EditTables'>)
                     variant="tonal"
                     isCompact
                     label="Restore"
+                    hint={table.name}
                     onPress={() => restoreTable(table)}
                   />
                 </View>

@@ -52,7 +52,7 @@ export function ReportContent({ range }: { range: DayRange }): ReactElement {
   const rangeText = formatDayRange(range, today);
   return (
     <>
-      <Panel className="gap-1 p-4">
+      <Panel className="gap-2.5 p-4">
         <View accessible role="group" aria-label={`Revenue ${revenue}, ${rangeText}`}>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text variant="overline" color="textMuted">

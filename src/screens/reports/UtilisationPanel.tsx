@@ -11,9 +11,12 @@ import { isolateText } from '../../domain/text';
 import { useSettings } from '../../queries/settings';
 import { useStackNavigation } from '../routes';
 
+/** A longer name goes above its bar. */
+const MAX_INLINE_NAME_LENGTH = 13;
+
 function UtilisationRow({ table }: { table: ReportTable }): ReactElement {
-  const { isStacked } = useLayout();
   const name = isolateText(table.name) + (table.retired ? ' (retired)' : '');
+  const isStacked = useLayout().isStacked || name.length > MAX_INLINE_NAME_LENGTH;
   const percent = formatPercent(table.utilisationPercent);
   return (
     <View
@@ -25,7 +28,7 @@ function UtilisationRow({ table }: { table: ReportTable }): ReactElement {
       <Text color={table.retired ? 'textMuted' : 'text'} className={isStacked ? '' : 'w-[38%]'}>
         {name}
       </Text>
-      <View className="grow flex-row items-center gap-2">
+      <View className={`flex-row items-center gap-2 ${isStacked ? '' : 'flex-1'}`}>
         <View className="h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceMuted">
           <View
             className={`h-full rounded-full ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}

@@ -82,8 +82,10 @@ export function getDayLabels(days: ReportDay[], plotWidth: number, fontScale: nu
     .map(({ day }, index) => ({ day, index }))
     .filter(({ day }) => !isMonthly || day.endsWith('-01'));
   const stride = Math.ceil((candidates.length * labelWidth * fontScale) / plotWidth);
+  // Starting half a stride in keeps the first label clear of the value axis.
+  const firstPosition = Math.floor(Math.min(stride, candidates.length) / 2);
   return candidates
-    .filter((_, position) => position % stride === Math.floor(stride / 2) % candidates.length)
+    .filter((_, position) => position % stride === firstPosition)
     .map(({ day, index }) => ({
       index,
       text: format(parseDay(day), pattern),

@@ -30,7 +30,7 @@ export function ClockPanel({ session }: { session: RunningSession }): ReactEleme
   const isPaused = session.pausedAt !== null;
   const phoneHeight = isNarrow ? 84 : 104;
   return (
-    <Felt variant="inUse" className="gap-2.5 px-6 pb-5 pt-6">
+    <Felt variant="inUse" className="gap-2.5 px-5 pb-4 pt-5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <TypeAndRate type={session.tableType} rateMinor={session.rateMinor} isLarge />
         <Text variant="bodyStrong" color={isPaused ? 'onFelt' : 'scoreboardDigit'}>

@@ -5,16 +5,19 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
+import { useChangeAnnouncement } from '../../components/useChangeAnnouncement';
 import type { RunningSession } from '../../domain/session';
 import { useAddFramesMutation } from '../../queries/runningSessions';
 import { useFormatter } from '../../queries/settings';
 import { useFeedback } from '../shared/useFeedback';
 
 export function FrameCounter({ session }: { session: RunningSession }): ReactElement {
-  const { formatCount } = useFormatter();
-  const { showError } = useFeedback();
+  const frames = useFormatter().formatCount(session.frames, 'frame');
+  useChangeAnnouncement(frames);
+  const { getSilentWriteCallbacks } = useFeedback();
   const framesMutation = useAddFramesMutation(session.id);
-  const addFrames = (delta: number): void => framesMutation.mutate(delta, { onError: showError });
+  const addFrames = (delta: number): void =>
+    framesMutation.mutate(delta, getSilentWriteCallbacks(framesMutation.isError));
   // The buttons stay enabled at the limits, because a quick tap can precede the refreshed count.
   return (
     <Panel className="flex-row items-center justify-between px-4 py-3">
@@ -26,13 +29,7 @@ export function FrameCounter({ session }: { session: RunningSession }): ReactEle
         isRepeatable
         onPress={() => addFrames(-1)}
       />
-      <View
-        accessible
-        role="status"
-        aria-live="polite"
-        aria-label={formatCount(session.frames, 'frame')}
-        className="shrink items-center"
-      >
+      <View accessible role="status" aria-label={frames} className="shrink items-center">
         <Text variant="digits" maxFontSizeMultiplier={1.5} className="text-[48px] leading-[54px]">
           {session.frames}
         </Text>

@@ -55,7 +55,7 @@ function TargetList({ session, onSelect }: TargetListProps): ReactElement {
     return (
       <EmptyState
         picture={<EmptyStateIcon glyph={ArrowLeftRight} />}
-        title={`No ${session.tableType} table is free.`}
+        title={`No ${session.tableType} table\nis free.`}
         message="A game can only move to a free table of the same type."
       />
     );

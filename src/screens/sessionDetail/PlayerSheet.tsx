@@ -31,6 +31,7 @@ export function PlayerSheet({ session, onClose }: PlayerSheetProps): ReactElemen
         title="Who is playing?"
         footer={<SaveFooter error={mutation.error} onSave={save} />}
         hasUnsavedInput={form.formState.isDirty}
+        onShow={() => form.setFocus('playerName')}
         onClose={onClose}
       >
         <PlayerField
@@ -38,7 +39,7 @@ export function PlayerSheet({ session, onClose }: PlayerSheetProps): ReactElemen
           icon={User}
           lengthLimit={MAX_NAME_LENGTH}
           showsBalance
-          autoFocus
+
           onSubmitEditing={() => save()}
         />
       </Sheet>

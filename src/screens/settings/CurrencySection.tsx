@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { Field } from '../../components/Field';
 import { RowPanel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -63,25 +62,28 @@ export function CurrencySection(): ReactElement {
               isLabelHidden
               autoCapitalize="none"
               autoCorrect={false}
-              selectTextOnFocus
+
               lengthLimit={MAX_SYMBOL_LENGTH}
               onChangeText={() => saveSymbol()}
             />
           </FormProvider>
         </SettingRow>
         <SettingRow label="Amounts">
-          <Field hint={hasSessions ? 'Fixed while there are sessions.' : undefined}>
-            <SegmentedControl
-              label="Amounts"
-              segments={decimalSegments}
-              value={currencyDecimalPlaces}
-              onChange={(places) => decimalsMutation.mutate({ currencyDecimalPlaces: places })}
-            />
-          </Field>
+          <SegmentedControl
+            label="Amounts"
+            segments={decimalSegments}
+            value={currencyDecimalPlaces}
+            onChange={(places) => decimalsMutation.mutate({ currencyDecimalPlaces: places })}
+          />
         </SettingRow>
       </RowPanel>
       <SaveError mutation={symbolMutation} />
       <SaveError mutation={decimalsMutation} />
+      {hasSessions && !decimalsMutation.isError && (
+        <Text variant="caption" color="textMuted">
+          Amounts are fixed once you have sessions.
+        </Text>
+      )}
     </Section>
   );
 }

@@ -20,7 +20,6 @@ export function PausedMinutesField(): ReactElement {
       hint="Paused time is not billed."
       suffix="min"
       inputMode="numeric"
-      selectTextOnFocus
     />
   );
 }

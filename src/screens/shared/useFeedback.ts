@@ -6,6 +6,11 @@ interface Feedback {
   showMessage: (message: string) => void;
   /** For a failed write outside a form. */
   showError: (error: Error) => void;
+  /** For a write without a message of its own. A successful retry removes the error. */
+  getSilentWriteCallbacks: (isRetry: boolean) => {
+    onSuccess: () => void;
+    onError: (error: Error) => void;
+  };
   showUndo: (message: string, undo: () => Promise<void>) => void;
 }
 
@@ -20,9 +25,17 @@ export function useFeedback(): Feedback {
     });
   }
 
+  function showError(error: Error): void {
+    setToast({ message: getErrorMessage(error), isError: true });
+  }
+
   return {
     showMessage: (message) => setToast({ message }),
-    showError: (error) => setToast({ message: getErrorMessage(error), isError: true }),
+    showError,
+    getSilentWriteCallbacks: (isRetry) => ({
+      onSuccess: () => isRetry && setToast(null),
+      onError: showError,
+    }),
     showUndo: (message, undo) => setToast({ message, onUndo: () => runUndo(undo) }),
   };
 }

@@ -10,7 +10,7 @@ const WARNINGS = {
   },
   longRunning: {
     message: 'Still playing?',
-    detail: 'This table started over 6 hours ago. You can correct the end time after Stop.',
+    detail: 'Started over 6 hours ago. If the game is over, tap Stop and correct the end time.',
   },
 } as const;
 

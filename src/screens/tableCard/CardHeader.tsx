@@ -5,16 +5,8 @@ import type { TableType } from '../../domain/table';
 import { isolateText } from '../../domain/text';
 import { TypeAndRate } from '../shared/TypeAndRate';
 
-export interface CardActions {
-  onPress: () => void;
-  onLongPress: () => void;
-  onStop: () => void;
-}
-
-/** Keeps content off the rail and pockets. */
-export function getCardPaddingClass(cardWidth: number): string {
-  return cardWidth < 170 ? 'px-3.5 pb-4 pt-[15px]' : 'px-[17px] pb-4 pt-[15px]';
-}
+/** A longer name is set smaller, so that it takes fewer lines. */
+const MAX_LARGE_NAME_LENGTH = 14;
 
 interface CardHeaderProps {
   name: string;
@@ -25,7 +17,10 @@ interface CardHeaderProps {
 export function CardHeader({ name, type, rateMinor }: CardHeaderProps): ReactElement {
   return (
     <View className="gap-0.5">
-      <Text variant="tableName" color="onFelt">
+      <Text
+        variant={name.length > MAX_LARGE_NAME_LENGTH ? 'tableNameSmall' : 'tableName'}
+        color="onFelt"
+      >
         {isolateText(name)}
       </Text>
       <TypeAndRate type={type} rateMinor={rateMinor} />

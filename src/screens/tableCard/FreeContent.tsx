@@ -7,7 +7,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TABLE_TYPE_LABELS, type TableFields } from '../../domain/table';
 import { useFormatter } from '../../queries/settings';
-import { CardHeader, getCardPaddingClass, type CardActions } from './CardHeader';
+import { CardHeader } from './CardHeader';
+import { getCardPaddingClass, type CardActions } from './cardLayout';
 
 interface FreeContentProps {
   table: TableFields;
@@ -35,7 +36,7 @@ export function FreeContent({ table, width, actions }: FreeContentProps): ReactE
             Free
           </Text>
         </View>
-        <Rack type={type} width={Math.min(96, Math.round(width * 0.41))} />
+        <Rack type={type} width={Math.min(104, Math.round(width * 0.6 - 36))} />
       </View>
     </Touchable>
   );

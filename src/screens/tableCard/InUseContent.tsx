@@ -13,7 +13,8 @@ import { useCurrentTime } from '../../queries/useCurrentTime';
 import { LiveScoreboard } from '../shared/LiveScoreboard';
 import { useLiveCharge } from '../shared/useLiveCharge';
 import { useSessionWarning } from '../shared/useSessionWarning';
-import { CardHeader, getCardPaddingClass, type CardActions } from './CardHeader';
+import { CardHeader } from './CardHeader';
+import { getCardPaddingClass, isLargeCard, type CardActions } from './cardLayout';
 
 interface InUseContentProps {
   tableName: string;
@@ -64,15 +65,15 @@ export function InUseContent(props: InUseContentProps): ReactElement {
       <Touchable
         {...pressProps}
         aria-label={sentence.filter(Boolean).join(', ')}
-        className="grow justify-between gap-1"
+        className="grow gap-1"
       >
         <CardHeader name={tableName} type={session.tableType} rateMinor={session.rateMinor} />
         <View importantForAccessibility="no-hide-descendants">
-          <LiveScoreboard session={session} height={48} />
+          <LiveScoreboard session={session} height={isLargeCard(width) ? 64 : 48} />
         </View>
         {warning && (
-          <View className="rounded-md bg-warningMuted px-1 py-0.5">
-            <Text variant="smallStrong" color="warning" className="text-center">
+          <View className="rounded-md bg-warningMuted py-0.5">
+            <Text variant="small" color="warning" className="text-center">
               {warning}
             </Text>
           </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Felt } from '../../components/felt/Felt';
 import type { RunningSession } from '../../domain/session';
 import type { TableFields } from '../../domain/table';
-import type { CardActions } from './CardHeader';
+import { isLargeCard, type CardActions } from './cardLayout';
 import { FreeContent } from './FreeContent';
 import { InUseContent } from './InUseContent';
 
@@ -18,7 +18,10 @@ interface TableCardProps {
 export function TableCard({ table, session, width, actions }: TableCardProps): ReactElement {
   return (
     <View style={{ width }}>
-      <Felt variant={session ? 'inUse' : 'free'} className="min-h-[164px] grow">
+      <Felt
+        variant={session ? 'inUse' : 'free'}
+        className={`grow ${isLargeCard(width) ? 'min-h-[180px]' : 'min-h-[164px]'}`}
+      >
         {session ? (
           <InUseContent tableName={table.name} session={session} width={width} actions={actions} />
         ) : (

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { TypeBall } from '../../components/felt/Balls';
 import { Field } from '../../components/Field';
 import { CONTENT_CLASS } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useLayout } from '../../components/useLayout';
 import { parseAmount } from '../../domain/amountInput';
 import type { RunningSession } from '../../domain/session';
@@ -16,9 +17,6 @@ import { MAX_NAME_LENGTH, normalizeName } from '../../domain/text';
 import { useFormatter } from '../../queries/settings';
 import { AmountField } from '../shared/AmountField';
 import { TableCard } from '../tableCard/TableCard';
-
-/** On a shorter window the fields need the room. */
-const MIN_PREVIEW_WINDOW_HEIGHT = 720;
 
 const TYPE_SEGMENTS = TABLE_TYPES.map((type) => ({
   value: type,
@@ -46,7 +44,7 @@ function CardPreview({ session }: { session?: RunningSession }): ReactElement {
 export function TableFormFields({ session }: { session?: RunningSession }): ReactElement {
   const { formatRate } = useFormatter();
   const { field: typeField } = useController<TableFormValues, 'type'>({ name: 'type' });
-  const hasPreview = useWindowDimensions().height >= MIN_PREVIEW_WINDOW_HEIGHT;
+  const hasPreview = !useIsShortWindow();
   return (
     <ScrollArea className={`${CONTENT_CLASS} gap-4 pb-4`}>
       {hasPreview && <CardPreview session={session} />}

@@ -20,9 +20,10 @@ interface FigureProps {
 }
 
 function Figure({ label, value, color }: FigureProps): ReactElement {
+  const { isNarrow } = useLayout();
   return (
     <>
-      <Text variant="caption" color="textMuted">
+      <Text variant={isNarrow ? 'small' : 'caption'} color="textMuted">
         {label}
       </Text>
       <FittedAmount text={value} fontSize={17} color={color} className="self-stretch" />
@@ -52,11 +53,16 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
       color: owedMinor > 0 ? 'danger' : 'text',
     },
   ];
-  const linkClass = isStacked ? 'mx-3.5 border-t py-2' : 'my-1.5 flex-[4] border-l pl-3 pr-1';
+  const linkClass = isStacked
+    ? 'mx-3.5 border-t py-2'
+    : 'my-1.5 shrink grow basis-0 border-l pl-2.5 pr-0.5';
 
   return (
     <Panel className={isStacked ? '' : 'flex-row'}>
-      <View accessible className={`justify-center py-1.5 pl-3.5 ${isStacked ? '' : 'flex-[3]'}`}>
+      <View
+        accessible
+        className={`justify-center py-1.5 pl-3.5 ${isStacked ? '' : 'w-[26%] pr-1'}`}
+      >
         <Figure label="In use" value={`${inUseCount} of ${tableCount}`} />
       </View>
       {links.map(({ tab, ...figure }) => (

@@ -45,7 +45,7 @@ export function SessionList({
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       ListHeaderComponent={<View className="w-full max-w-content self-center pb-2">{header}</View>}
-      ListEmptyComponent={<View className="px-4 pt-[8vh]">{emptyState}</View>}
+      ListEmptyComponent={<View className="px-4 pt-[4vh]">{emptyState}</View>}
       ListFooterComponent={<View className={SCROLL_END_CLASS} />}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       onEndReached={loadNextPage}

@@ -9,6 +9,7 @@ import { useLayout } from '../../components/useLayout';
 import type { SessionListItem } from '../../domain/ledger';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { Formatter } from '../../domain/formatter';
+import { getPlayedMs } from '../../domain/sessionClock';
 import { isolateText } from '../../domain/text';
 import { MINUTE_MS } from '../../domain/time';
 import { formatDate, formatDuration, formatRelativeDate } from '../../domain/timeFormat';
@@ -18,10 +19,13 @@ import { useStackNavigation } from '../routes';
 
 /** A longer amount leaves too little room beside the button, so it goes above it. */
 const MAX_INLINE_AMOUNT_LENGTH = 7;
+/** A longer title takes the full width, with the amount and button below it. */
+const MAX_INLINE_TITLE_LENGTH = 30;
 
 function describeTimes(session: SessionListItem, formatter: Formatter, today: number): string {
-  const { startedAt, paidAt, billedMinutes } = session;
-  const duration = formatDuration(billedMinutes * MINUTE_MS).replaceAll(' ', '\u00a0');
+  const { startedAt, paidAt } = session;
+  const playedMinutes = Math.max(1, Math.ceil(getPlayedMs(session) / MINUTE_MS));
+  const duration = formatDuration(playedMinutes * MINUTE_MS).replaceAll(' ', '\u00a0');
   if (paidAt === null) {
     return `${formatRelativeDate(startedAt, today)} ${formatter.formatTime(startedAt)} · ${duration}`;
   }
@@ -37,19 +41,22 @@ interface SessionRowProps {
 export function SessionRow({ session, onAction }: SessionRowProps): ReactElement {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
-  const { isNarrow, isStacked } = useLayout();
+  const layout = useLayout();
   const { playerName, tableName, note } = session;
+  const isStacked = layout.isStacked || (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
   const times = describeTimes(session, formatter, useToday());
   const amount = formatter.formatMoney(getAmountDueMinor(session));
+  const title = [playerName, tableName].filter(Boolean).join(', ');
   const isOwed = session.status === 'owed';
-  const isInline = isStacked || (isOwed && !isNarrow && amount.length <= MAX_INLINE_AMOUNT_LENGTH);
+  const isInline =
+    isStacked || (isOwed && !layout.isNarrow && amount.length <= MAX_INLINE_AMOUNT_LENGTH);
 
   return (
     <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
       <Touchable
-        aria-label={[playerName, tableName, times, amount, note].filter(Boolean).join(', ')}
+        aria-label={[title, times, amount, note].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
-        className={`min-h-[64px] justify-center gap-px self-stretch py-2.5 ${isStacked ? '' : 'flex-1'}`}
+        className={`min-h-[64px] justify-center gap-px self-stretch pt-2.5 ${isStacked ? '' : 'flex-1 pb-2.5'}`}
       >
         <View className="flex-row items-center gap-1.5">
           <TypeBall type={session.tableType} />
@@ -82,14 +89,16 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
             variant="tonal"
             isCompact
             label="Settle"
+            hint={title}
             onPress={onAction}
             className={isInline ? '' : 'mb-2.5 mt-1'}
           />
         ) : (
           <Touchable
             aria-label="Mark unpaid"
+            accessibilityHint={title}
             onPress={onAction}
-            className="-mt-1.5 min-h-11 justify-center"
+            className={`min-h-11 justify-center ${isInline ? '' : '-mt-1.5'}`}
           >
             <Text variant="captionStrong" color="primary">
               Mark unpaid

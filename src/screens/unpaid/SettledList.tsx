@@ -15,24 +15,30 @@ import { ALL_TIME, type Interval } from '../../domain/time';
 import { usePaidSessionsQuery, usePaidTotalQuery } from '../../queries/sessions';
 import { useCashUpPeriod } from '../../queries/useCashUpPeriod';
 import { useToday } from '../../queries/useCurrentTime';
+import type { PaidFilterName } from '../routes';
 import { DayRangeField } from '../shared/DayRangeField';
 import { usePaymentActions } from '../shared/usePaymentActions';
 import { SessionList } from './SessionList';
 import { TotalHeader } from './TotalHeader';
 
 interface PaidFilter {
-  name: 'all' | 'cashUp' | 'today' | 'yesterday' | 'custom';
+  name: PaidFilterName;
   label: string;
   totalLabel: string;
   interval: Interval;
   icon?: IconGlyph;
 }
 
-export function SettledList(): ReactElement {
+interface SettledListProps {
+  /** 'cashUp' means today while opening hours are not set. */
+  filterName: PaidFilterName;
+  onFilterChange: (filterName: PaidFilterName) => void;
+}
+
+export function SettledList({ filterName, onFilterChange }: SettledListProps): ReactElement {
   const { markUnpaid } = usePaymentActions();
   const today = useToday();
   const cashUpPeriod = useCashUpPeriod();
-  const [filterName, setFilterName] = useState<PaidFilter['name']>('cashUp');
   const [customRange, setCustomRange] = useState(() => getTrailingRange(today, 7));
 
   const todayFilter: PaidFilter = {
@@ -83,7 +89,7 @@ export function SettledList(): ReactElement {
             label={label}
             icon={icon}
             isActive={name === filter.name}
-            onPress={() => setFilterName(name)}
+            onPress={() => onFilterChange(name)}
           />
         ))}
       </ScrollView>
@@ -101,7 +107,7 @@ export function SettledList(): ReactElement {
   const emptyState = (
     <EmptyState
       picture={<EmptyStateIcon glyph={ReceiptText} />}
-      title={filter.name === 'all' ? 'Nothing settled yet.' : 'Nothing settled in this period.'}
+      title={filter.name === 'all' ? 'Nothing settled yet.' : 'Nothing settled\nin this period.'}
       message={
         filter.name === 'all' ? 'Paid sessions will be listed here.' : 'Try other dates, or All.'
       }

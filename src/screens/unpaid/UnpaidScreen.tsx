@@ -38,7 +38,10 @@ export function UnpaidScreen({
       {tab === 'owed' ? (
         <OwedList player={player} onSelectPlayer={selectPlayer} />
       ) : (
-        <SettledList />
+        <SettledList
+          filterName={route.params?.paidFilter ?? 'cashUp'}
+          onFilterChange={(paidFilter) => navigation.setParams({ paidFilter })}
+        />
       )}
     </Screen>
   );

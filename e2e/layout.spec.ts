@@ -1,0 +1,47 @@
+import { expect, test } from './fixtures';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+/** What an open keyboard leaves of SMALL_PHONE. */
+const ABOVE_KEYBOARD = { width: 360, height: 370 };
+
+test.use({ viewport: SMALL_PHONE });
+
+test('the charge sheet fits a 360 x 640 screen', async ({ app, page }) => {
+  await app.open('sample');
+
+  await app.tap('Stop Table 2');
+
+  await expect(page.getByText('Table 2 · Charge')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Note (optional)')).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton('Pay later')).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton('Paid now')).toBeInViewport({ ratio: 1 });
+});
+
+for (const [opener, field, button] of [
+  ['Stop Table 2', 'Note (optional)', 'Paid now'],
+  ['Add table', 'Hourly rate', 'Save'],
+]) {
+  test(`${field} and ${button} stay in view when the window shrinks`, async ({ app, page }) => {
+    await app.open('sample');
+    await app.tap(opener);
+    await page.getByLabel(field).click();
+
+    await page.setViewportSize(ABOVE_KEYBOARD);
+
+    await expect(page.getByLabel(field)).toBeInViewport({ ratio: 1 });
+    await expect(app.getButton(button)).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('dragging over the chart shows the day under the finger', async ({ app, page }) => {
+  await app.open('sample');
+  await app.openScreen('Reports');
+  const chart = page.getByRole('slider', { name: 'Daily revenue' });
+  await chart.hover({ position: { x: 5, y: 50 } });
+  const { x, y, width } = await chart.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + 50, { steps: 5 });
+
+  await expect(page.getByText(/^Wed 6 Jan · £/)).toBeVisible();
+});

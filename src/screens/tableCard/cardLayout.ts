@@ -1,0 +1,15 @@
+export interface CardActions {
+  onPress: () => void;
+  onLongPress: () => void;
+  onStop: () => void;
+}
+
+/** Keeps content off the rail and pockets. */
+export function getCardPaddingClass(cardWidth: number): string {
+  return cardWidth < 170 ? 'px-3.5 pb-4 pt-[15px]' : 'px-[17px] pb-4 pt-[15px]';
+}
+
+/** A card on a tablet or in a single column, which has room for a larger scoreboard. */
+export function isLargeCard(cardWidth: number): boolean {
+  return cardWidth >= 220;
+}
