@@ -9,7 +9,11 @@ function mapValues(record, mapValue) {
 }
 
 module.exports = {
-  content: ['./src/**/*.tsx', './dev/**/*.tsx', '!./**/*.test.tsx'],
+  content: [
+    './src/{app,screens,components,platform}/**/*.{ts,tsx}',
+    './dev/**/*.tsx',
+    '!./**/*.test.{ts,tsx}',
+  ],
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },

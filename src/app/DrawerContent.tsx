@@ -70,7 +70,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
                 accessibilityHint={isCurrent ? 'Current screen' : undefined}
                 focusable={isOpen}
                 onPress={() => (isCurrent ? navigation.closeDrawer() : navigation.navigate(name))}
-                className={`min-h-[54px] flex-row flex-wrap content-center items-center gap-x-3.5 rounded-button px-3.5 py-2 ${isCurrent ? 'bg-primaryMuted' : ''}`}
+                className={`min-h-[54px] flex-row flex-wrap content-center items-center gap-x-3.5 gap-y-1 rounded-button px-3.5 py-2 ${isCurrent ? 'bg-primaryMuted' : ''}`}
               >
                 <Icon glyph={icon} size={22} color={color} />
                 <Text variant="largeMedium" color={color} className="grow">

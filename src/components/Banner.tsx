@@ -53,7 +53,7 @@ export function Banner({ tone, message, detail, cause, action }: BannerProps): R
           <Touchable
             aria-label={action.label}
             onPress={action.onPress}
-            className="-mb-2.5 -mt-1 min-h-11 justify-center"
+            className="-mb-2.5 -mt-1 min-h-11 justify-center py-2.5"
           >
             <Text variant="bodyStrong" color="primary">
               {action.label}

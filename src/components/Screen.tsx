@@ -58,7 +58,7 @@ export function Screen(props: ScreenProps): ReactElement {
           <Text
             role="heading"
             variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-            numberOfLines={2}
+            numberOfLines={3}
             className="flex-1 pl-1"
           >
             {title}

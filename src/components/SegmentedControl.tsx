@@ -19,6 +19,14 @@ interface SegmentedControlProps<Value> {
   role?: 'radio' | 'tab';
 }
 
+/** Enlarged text wraps an even number of segments in pairs, and gives an odd number a row each. */
+function getMinWidthClass(segmentCount: number, isStacked: boolean): string {
+  if (segmentCount > 2 && !isStacked) {
+    return '';
+  }
+  return segmentCount % 2 === 0 ? 'min-w-[50%]' : 'min-w-full';
+}
+
 export function SegmentedControl<Value extends string | number>({
   label,
   segments,
@@ -26,7 +34,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isStacked } = useLayout();
   const isDense = isNarrow && segments.length > 2;
   return (
     <View
@@ -43,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={segment.label}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(segment.value)}
-            className={`min-h-12 grow ${isDense ? 'px-0.5 py-1' : 'p-1'} ${segments.length === 2 ? 'min-w-[50%]' : ''}`}
+            className={`min-h-12 grow ${isDense ? 'px-0.5 py-1' : 'p-1'} ${getMinWidthClass(segments.length, isStacked)}`}
           >
             <View
               className={`grow flex-row items-center justify-center gap-2 rounded-[10px] px-0.5 py-1 ${isSelected ? 'bg-surface' : ''}`}

@@ -6,6 +6,7 @@ import { colors, fontSizes } from '../theme/tokens';
 import { Field } from './Field';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
+import { useLayout } from './useLayout';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
   /** The field's name in the enclosing FormProvider. */
@@ -44,6 +45,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { field, fieldState } = useController<Record<string, string>>({ name });
+  const { isStacked } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(normalizeNote(field.value));
   const isTooLong = length > (lengthLimit ?? Infinity);
@@ -63,7 +65,7 @@ export function TextField({
       <View
         className={`min-h-[52px] flex-row items-center gap-2 rounded-button bg-surface ${getBorderClass(fieldState.invalid, isFocused)}`}
       >
-        {icon && <Icon glyph={icon} size={18} color="textMuted" />}
+        {icon && !isStacked && <Icon glyph={icon} size={18} color="textMuted" />}
         {prefix && (
           <Text variant="large" color="textMuted">
             {prefix}

@@ -44,7 +44,8 @@ function CardPreview({ session }: { session?: RunningSession }): ReactElement {
 export function TableFormFields({ session }: { session?: RunningSession }): ReactElement {
   const { formatRate } = useFormatter();
   const { field: typeField } = useController<TableFormValues, 'type'>({ name: 'type' });
-  const hasPreview = !useIsShortWindow();
+  const { isStacked } = useLayout();
+  const hasPreview = !useIsShortWindow() && !isStacked;
   return (
     <ScrollArea className={`${CONTENT_CLASS} gap-4 pb-4`}>
       {hasPreview && <CardPreview session={session} />}

@@ -12,7 +12,7 @@ export function NoTables({ onAddTable }: { onAddTable: () => void }): ReactEleme
     <ScrollArea className="px-4 pb-16">
       <EmptyState
         picture={<SnookerTable width={isNarrow ? 260 : 300} />}
-        title={'No tables yet —\nadd your first table'}
+        title={'No tables yet\u00a0—\nadd your first table'}
         message="Give it a name and an hourly rate. After that, one tap starts its clock."
         action={<Button label="Add table" icon={Plus} onPress={onAddTable} className="min-w-44" />}
       />
