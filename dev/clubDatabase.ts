@@ -32,3 +32,9 @@ export async function openClubDatabase(sqlJs: SqlJsStatic, clubName: string): Pr
     },
   };
 }
+
+/** Opens a database file from the preview's own origin. Writes stay in memory. */
+export async function openDatabaseFile(sqlJs: SqlJsStatic, filePath: string): Promise<Database> {
+  const response = await fetch(filePath, { mode: 'same-origin' });
+  return createSqlJsDatabase(new sqlJs.Database(new Uint8Array(await response.arrayBuffer())));
+}

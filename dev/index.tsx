@@ -3,7 +3,7 @@ import { createRoot } from 'react-dom/client';
 import initSqlJs from 'sql.js';
 import { v4 as generateUuid } from 'uuid';
 import type { LocaleFormats } from '../src/domain/locale';
-import { openClubDatabase } from './clubDatabase';
+import { openClubDatabase, openDatabaseFile } from './clubDatabase';
 
 /** Defined by the canvaskit.js script in index.html. */
 declare function CanvasKitInit(options: CanvasKitInitOptions): Promise<CanvasKit>;
@@ -23,14 +23,17 @@ function getLocaleFormats(): LocaleFormats {
 }
 
 async function startPreview(): Promise<void> {
-  const clubName = new URLSearchParams(location.search).get('club') ?? 'fresh';
+  const parameters = new URLSearchParams(location.search);
+  const filePath = parameters.get('file');
   const [sqlJs, canvasKit] = await Promise.all([
     initSqlJs({ locateFile }),
     CanvasKitInit({ locateFile }),
     // A phone has its fonts before the first frame.
     ...[...document.fonts].map((font) => font.load()),
   ]);
-  const database = await openClubDatabase(sqlJs, clubName);
+  const database = filePath
+    ? await openDatabaseFile(sqlJs, filePath)
+    : await openClubDatabase(sqlJs, parameters.get('club') ?? 'fresh');
   // previewDatabase lets the browser console and the Playwright scripts run SQL.
   Object.assign(globalThis, { CanvasKit: canvasKit, previewDatabase: database });
 
@@ -44,6 +47,8 @@ async function startPreview(): Promise<void> {
     getLocaleFormats,
     DateTimePicker,
   };
+  // The benchmark measures start-up from here.
+  performance.mark('render');
   createRoot(document.getElementById('root') as HTMLElement).render(
     <App dependencies={dependencies} />,
   );

@@ -48,6 +48,7 @@ export function TextField({
   const { isStacked } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(normalizeNote(field.value));
+  const isMultiline = inputProps.multiline === true;
   const isTooLong = length > (lengthLimit ?? Infinity);
 
   function handleChangeText(text: string): void {
@@ -63,7 +64,7 @@ export function TextField({
       isFocused={isFocused}
     >
       <View
-        className={`min-h-[52px] flex-row items-center gap-2 rounded-button bg-surface ${getBorderClass(fieldState.invalid, isFocused)}`}
+        className={`min-h-[52px] ${isMultiline ? '' : 'flex-row items-center gap-2'} rounded-button bg-surface ${getBorderClass(fieldState.invalid, isFocused)}`}
       >
         {icon && !isStacked && <Icon glyph={icon} size={18} color="textMuted" />}
         {prefix && (
@@ -85,8 +86,8 @@ export function TextField({
           importantForAutofill="no"
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          className={`min-w-0 flex-1 px-0 py-3 font-inter text-text ${inputProps.multiline ? 'min-h-32' : 'min-h-12'}`}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`px-0 font-inter text-text ${isMultiline ? 'min-h-[92px] pb-0 pt-3' : 'min-h-12 min-w-0 flex-1 py-3'}`}
+          textAlignVertical={isMultiline ? 'top' : 'center'}
           style={styles.input}
           {...inputProps}
         />
@@ -94,7 +95,7 @@ export function TextField({
           <Text
             variant="caption"
             color={isTooLong ? 'danger' : 'textMuted'}
-            className={inputProps.multiline ? 'self-end pb-2.5' : ''}
+            className={isMultiline ? 'self-end py-1.5' : ''}
           >
             {suffix ?? `${length}/${lengthLimit}`}
           </Text>

@@ -15,7 +15,7 @@ export interface Viewport {
 export interface Layout {
   /** Controls that share a row at normal text size get a row each. */
   isStacked: boolean;
-  /** The smallest phones, or enlarged text on any phone. */
+  /** A phone of up to 360 points, or enlarged text on any phone. */
   isNarrow: boolean;
   /** The header has room for the summary strip. */
   isWide: boolean;
@@ -31,7 +31,7 @@ export function getLayout({ width, fontScale }: Viewport): Layout {
   const columnCount = Math.max(1, Math.floor((gridWidth + CARD_GAP) / (minCardWidth + CARD_GAP)));
   return {
     isStacked: width / scale < 300,
-    isNarrow: width / scale < 350,
+    isNarrow: width / scale < 370,
     isWide: width / scale >= 760,
     columnCount,
     cardWidth: Math.floor((gridWidth - CARD_GAP * (columnCount - 1)) / columnCount),

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Felt } from '../../components/felt/Felt';
 import { FittedAmount } from '../../components/FittedAmount';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useLayout } from '../../components/useLayout';
 import type { RunningSession } from '../../domain/session';
 import { LiveScoreboard } from '../shared/LiveScoreboard';
@@ -28,6 +29,7 @@ function LiveCharge({ session }: { session: RunningSession }): ReactElement {
 export function ClockPanel({ session }: { session: RunningSession }): ReactElement {
   const { isNarrow, isWide } = useLayout();
   const isPaused = session.pausedAt !== null;
+  const isTablet = !useIsShortWindow() && isWide;
   const phoneHeight = isNarrow ? 84 : 104;
   return (
     <Felt variant="inUse" className="gap-2.5 px-5 pb-4 pt-5">
@@ -37,7 +39,7 @@ export function ClockPanel({ session }: { session: RunningSession }): ReactEleme
           {isPaused ? 'Paused' : 'In Use'}
         </Text>
       </View>
-      <LiveScoreboard session={session} height={isWide ? 150 : phoneHeight} />
+      <LiveScoreboard session={session} height={isTablet ? 150 : phoneHeight} />
       <LiveCharge session={session} />
     </Felt>
   );
