@@ -1,7 +1,7 @@
 import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/tapGuard';
 
 /** A Saturday evening in Europe/London. */
-export const START_TIME = '2027-01-09T20:42:00Z';
+const START_TIME = '2027-01-09T20:42:00Z';
 
 /** Operates the preview as an attendant does. The billing clock moves only through setTime. */
 export function createAppDriver(page) {

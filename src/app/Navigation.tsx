@@ -76,7 +76,12 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Main" component={DrawerNavigator} />
         <Stack.Screen name="EditTables" component={EditTablesScreen} />
         <Stack.Screen name="NewTable" component={NewTableScreen} />
-        <Stack.Screen name="EditTable" component={EditTableScreen} />
+        {/* A form reads its values once, so each table gets its own route. */}
+        <Stack.Screen
+          name="EditTable"
+          component={EditTableScreen}
+          getId={({ params }) => params.tableId}
+        />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Stack.Screen name="EditSession" component={EditSessionScreen} />
       </Stack.Navigator>

@@ -14,7 +14,7 @@ const TONES = {
   info: { className: 'bg-background', icon: Info, color: 'textMuted' },
 } as const;
 
-export interface BannerAction {
+interface BannerAction {
   label: string;
   onPress: () => void;
 }

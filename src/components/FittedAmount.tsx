@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { getFittedFontSize } from '../theme/layout';
+import { getFittedFontSize } from '../theme/textWidth';
 import type { ColorName } from '../theme/tokens';
 import { Text } from './Text';
 import { useMeasuredSize } from './useMeasuredSize';

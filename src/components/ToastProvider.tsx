@@ -12,7 +12,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 export const TOAST_DURATION_MS = 5000;
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   onUndo?: () => void;

@@ -3,7 +3,7 @@ import { createContext } from 'react';
 export const DOUBLE_TAP_INTERVAL_MS = 500;
 const DOUBLE_TAP_RADIUS = 32;
 
-export interface Tap {
+interface Tap {
   controlId: string;
   x: number;
   y: number;

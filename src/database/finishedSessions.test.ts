@@ -64,9 +64,13 @@ describe('stopSession, for a session from 19:00 at 12.00/h', () => {
   });
 
   test('the typed fields are stored beside the untouched charge', () => {
-    const fields = { adjustmentMinor: 300, frames: 4, playerName: 'Sam', note: 'Two teas' };
+    const fields = { adjustmentMinor: 300, playerName: 'Sam', note: 'Two teas' };
 
     expect(stopAndReadSession('19:45:10', fields)).toMatchObject({ ...fields, chargeMinor: 920 });
+  });
+
+  test('the stored frame count is kept', () => {
+    expect(stopAndReadSession('19:45:10', { frames: 4 }).frames).toBe(0);
   });
 
   test("a change of the table's rate does not affect it", () => {

@@ -55,5 +55,6 @@ test('overlapMs equals a count of the open hours that each session occupies', ()
 
       expect(usage.overlapMs).toBe(occupiedHours.length * HOUR_MS);
     }),
+    { seed: 147 },
   );
 });

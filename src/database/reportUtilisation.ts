@@ -1,4 +1,5 @@
-import { calculatePercent, sumBy, type Report } from '../domain/report';
+import { calculatePercent, type Report } from '../domain/report';
+import { sumBy } from '../domain/sumBy';
 import type { Interval } from '../domain/time';
 import type { Database } from './database';
 import { listTableUsages } from './reportUsage';

@@ -7,7 +7,8 @@ import {
   type DayRange,
 } from '../domain/dayRange';
 import { getOpeningPeriods } from '../domain/openingHours';
-import { calculatePercent, divideRounded, sumBy, type Report } from '../domain/report';
+import { calculatePercent, divideRounded, type Report } from '../domain/report';
+import { sumBy } from '../domain/sumBy';
 import type { Database } from './database';
 import { getDailyTotals, getOwedMinor } from './reportRevenue';
 import { getUtilisation } from './reportUtilisation';

@@ -105,9 +105,16 @@ describe('pause', () => {
     );
   });
 
+  test('resumeSession is refused while the clock is behind the pause', () => {
+    const { id } = insertRunningSession(database, { pausedAt: parseTimeOfDay('19:30') });
+
+    expect(() => resumeSession(database, id, parseTimeOfDay('19:20'))).toThrow(
+      matchErrorCode('CLOCK_BEHIND'),
+    );
+  });
+
   test.each([
     ['adds the pause to earlier ones', parseTimeOfDay('19:30'), '19:45:00.700', 960_000],
-    ['adds nothing if the clock is behind the pause', parseTimeOfDay('19:30'), '19:20', 60_000],
     ['adds nothing if the session is not paused', null, '19:45', 60_000],
   ])('resumeSession %s', (_, pausedAt, resumeTime, pausedMs) => {
     const { id } = insertRunningSession(database, { pausedAt, pausedMs: 60_000 });

@@ -86,3 +86,12 @@ export function updateSession(database: Database, session: Session): void {
 export function deleteSessionRow(database: Database, sessionId: string): void {
   database.execute('DELETE FROM sessions WHERE id = ?', [sessionId]);
 }
+
+/** The end of the finished session that started last on the table, or null if it has none. */
+export function findLastEndTime(database: Database, tableId: string): number | null {
+  const [row] = database.execute<{ endedAt: number }>(
+    'SELECT endedAt FROM sessions WHERE tableId = ? AND endedAt IS NOT NULL ORDER BY startedAt DESC LIMIT 1',
+    [tableId],
+  );
+  return row?.endedAt ?? null;
+}

@@ -56,12 +56,20 @@ test.each([
 ])('from %i to %i decimal places, a rate of %i is refused as %s', (from, to, rateMinor, code) => {
   const database = createTestDatabase();
   updateSettings(database, { currencyDecimalPlaces: from });
-  const { id } = insertTable(database, { name: 'Table 1', hourlyRateMinor: 1200 });
   insertTable(database, { name: 'Table 2', hourlyRateMinor: rateMinor });
 
   expect(() => updateSettings(database, { currencyDecimalPlaces: to })).toThrow(
     expect.objectContaining({ code, tableName: 'Table 2' }),
   );
+});
+
+test('a refused change of decimal places converts no rate', () => {
+  const database = createTestDatabase();
+  const { id } = insertTable(database, { name: 'Table 1', hourlyRateMinor: 1200 });
+  insertTable(database, { name: 'Table 2', hourlyRateMinor: 1250 });
+
+  expect(() => updateSettings(database, { currencyDecimalPlaces: 0 })).toThrow();
+
   expect(getTable(database, id).hourlyRateMinor).toBe(1200);
 });
 

@@ -7,6 +7,8 @@ import { applyTimesEdit, type TimesEdit } from './timesEdit';
 
 /** What a bill is calculated from before any edit. A FinishedSession is one. */
 export interface BillBasis extends SessionTimes {
+  /** Start of the pause that the session was stopped in, or null. */
+  pausedAt: number | null;
   rateMinor: number;
   roundingMinutes: RoundingMinutes;
 }
@@ -15,7 +17,7 @@ export interface BillEdit extends TimesEdit {
   adjustmentMinor: number;
 }
 
-export interface Bill extends BillBasis, Charge {
+export interface Bill extends Omit<BillBasis, 'pausedAt'>, Charge {
   adjustmentMinor: number;
 }
 
@@ -24,13 +26,20 @@ export function getStopBasis(
   stoppedAt: number,
   roundingMinutes: RoundingMinutes,
 ): BillBasis {
-  return { ...getStopTimes(session, stoppedAt), rateMinor: session.rateMinor, roundingMinutes };
+  const { pausedAt, rateMinor } = session;
+  return { ...getStopTimes(session, stoppedAt), pausedAt, rateMinor, roundingMinutes };
 }
 
 /** The forms preview with this function and the database stores its result, so the two agree. */
 export function calculateBill(basis: BillBasis, edit: BillEdit, currentTime: number): Bill {
   const { rateMinor, roundingMinutes } = basis;
   const { startedAt, endedAt, pausedMs } = applyTimesEdit(basis, edit, currentTime);
+  if (basis.pausedAt !== null && endedAt > basis.endedAt) {
+    throw new DomainError(
+      'END_AFTER_PAUSE',
+      `endedAt=${endedAt} is after pausedAt=${basis.pausedAt}`,
+    );
+  }
   const times = { startedAt, endedAt, pausedMs };
   const charge = calculateCharge({ playedMs: getPlayedMs(times), rateMinor, roundingMinutes });
   const { adjustmentMinor } = edit;
@@ -42,4 +51,10 @@ export function calculateBill(basis: BillBasis, edit: BillEdit, currentTime: num
     );
   }
   return bill;
+}
+
+/** True if `bill` has a discount, an extra, or times that differ from those of `basis`. */
+export function isBillAdjusted(basis: BillBasis, bill: Bill): boolean {
+  const timeFields = ['startedAt', 'endedAt', 'pausedMs'] as const;
+  return bill.adjustmentMinor !== 0 || timeFields.some((field) => bill[field] !== basis[field]);
 }

@@ -1,17 +1,16 @@
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { getDayInterval } from './dayRange';
 import { getOpeningPeriod, type OpeningHours } from './openingHours';
 import { formatTimeOfDay } from './timeFormat';
 
-const DAYS_PER_WEEK = 7;
-
 /** Returns the latest opening time at or before currentTime, or null if hours are not set. */
 export function getLatestOpeningTime(
   openingHours: OpeningHours,
   currentTime: number,
 ): number | null {
-  for (let daysAgo = 0; daysAgo <= DAYS_PER_WEEK; daysAgo += 1) {
+  for (let daysAgo = 0; daysAgo <= daysInWeek; daysAgo += 1) {
     const period = getOpeningPeriod(openingHours, getDayInterval(currentTime, -daysAgo).startAt);
     if (period && period.startAt <= currentTime) {
       return period.startAt;

@@ -33,7 +33,7 @@ export function getTrailingRange(time: number, dayCount: number): DayRange {
   return { startDay: formatDay(getDayStart(time, 1 - dayCount)), endDay: formatDay(time) };
 }
 
-export function countDays({ startDay, endDay }: DayRange): number {
+function countDays({ startDay, endDay }: DayRange): number {
   return differenceInCalendarDays(parseDay(endDay), parseDay(startDay)) + 1;
 }
 

@@ -65,3 +65,8 @@ export function getOpeningPeriods(openingHours: OpeningHours, days: Interval[]):
   // An opening time inside the hour that DST skips can resolve to after the closing time.
   return mergeIntervals(periods.filter((period) => period.endAt > period.startAt));
 }
+
+/** Puts 'HH:mm' on a fixed date without a DST change, on which every time of day exists. */
+export function getTimeOfDayDate(timeOfDay: string): Date {
+  return setTimeOfDay(new Date(2024, 0, 10), timeOfDay);
+}

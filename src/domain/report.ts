@@ -38,7 +38,3 @@ export function divideRounded(numerator: number, denominator: number): number | 
 export function calculatePercent(part: number, total: number): number | null {
   return divideRounded(100 * part, total);
 }
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}

@@ -3,7 +3,7 @@ import type { RunningSession } from './session';
 import type { RoundingMinutes } from './settings';
 import { HOUR_MS, SECOND_MS, truncateToSecond } from './time';
 
-const LONG_RUNNING_MS = 6 * HOUR_MS;
+export const LONG_RUNNING_MS = 6 * HOUR_MS;
 
 export interface SessionTimes {
   startedAt: number;

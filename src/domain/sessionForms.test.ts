@@ -10,6 +10,7 @@ import {
 const SESSION = {
   startedAt: parseTimeOfDay('19:42:10'),
   endedAt: parseTimeOfDay('20:27:20'),
+  pausedAt: null,
   pausedMs: 0,
   rateMinor: 1200,
   roundingMinutes: 1,

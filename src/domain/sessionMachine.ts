@@ -1,4 +1,4 @@
-import { createMachine, transition } from 'xstate';
+import { createMachine, transition, type SnapshotFrom } from 'xstate';
 import { DomainError } from './errors';
 import type { SessionStatus } from './session';
 
@@ -30,16 +30,22 @@ const sessionMachine = createMachine({
   },
 });
 
+function getSnapshot(status: SessionStatus): SnapshotFrom<typeof sessionMachine> {
+  return sessionMachine.resolveState({ value: status, context: {} });
+}
+
+export function assertTransition(status: SessionStatus, eventType: SessionEventType): void {
+  if (!getSnapshot(status).can({ type: eventType })) {
+    throw new DomainError('ILLEGAL_TRANSITION', `Cannot send ${eventType} in status=${status}`);
+  }
+}
+
 /** Throws ILLEGAL_TRANSITION if the machine does not accept eventType in this status. */
 export function getNextStatus<EventType extends SessionEventType>(
   status: SessionStatus,
   eventType: EventType,
 ): EventTargets[EventType] {
-  const snapshot = sessionMachine.resolveState({ value: status, context: {} });
-  const event = { type: eventType };
-  if (!snapshot.can(event)) {
-    throw new DomainError('ILLEGAL_TRANSITION', `Cannot send ${eventType} in status=${status}`);
-  }
-  const [nextSnapshot] = transition(sessionMachine, snapshot, event);
+  assertTransition(status, eventType);
+  const [nextSnapshot] = transition(sessionMachine, getSnapshot(status), { type: eventType });
   return nextSnapshot.value as EventTargets[EventType];
 }

@@ -1,7 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { DomainError } from './errors';
 import type { RunningSession } from './session';
 import { getOccupiedMs, getPlayedMs, getRunningTimes, type SessionTimes } from './sessionClock';
-import { DAY_MS, MINUTE_MS, truncateToMinute } from './time';
+import { DAY_MS, MINUTE_MS, replaceTimeOfDay, truncateToMinute } from './time';
 
 /** The values that a form shows, at minute precision. */
 export interface TimesEdit {
@@ -54,7 +56,7 @@ function applyPauseEdit(original: SessionTimes, pausedMinutes: number): SessionT
   return times;
 }
 
-/** Changing either time drops the seconds of both and of the pause, to bill what the form shows. */
+/** Changing either time truncates both and rounds the pause to minutes, as the form shows them. */
 export function applyTimesEdit(
   original: SessionTimes,
   edit: TimesEdit,
@@ -114,4 +116,16 @@ export function applyStartEdit(
     assertPlayedTime(times);
   }
   return times;
+}
+
+/**
+ * Returns `time` at the time of day of `source`. A result over 12 hours ahead moves to the previous
+ * day, because 23:50 picked at 00:20 means last night.
+ */
+export function applyPickedTimeOfDay(time: number, source: Date, currentTime: number): number {
+  const pickedTime = replaceTimeOfDay(time, source);
+  const isFarAhead = pickedTime - currentTime > DAY_MS / 2;
+  return isFarAhead && isSameDay(time, currentTime)
+    ? addDays(pickedTime, -1).getTime()
+    : pickedTime;
 }

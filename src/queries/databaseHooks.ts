@@ -62,6 +62,7 @@ export function usePagedQuery<Item>(
   readPage: (database: Database, previousItem: Item | null) => Item[],
 ): PagedList<Item> {
   const database = useRequiredContext(DatabaseContext);
+  const isVisible = useContext(IsVisibleContext);
   const getPage = (previousItem: Item | null): Item[] =>
     readStorage(`queryKey=${queryKey[0]}`, () => readPage(database, previousItem));
   const { data, fetchNextPage, hasNextPage } = useInfiniteQuery({
@@ -70,14 +71,14 @@ export function usePagedQuery<Item>(
     initialPageParam: null as Item | null,
     initialData: () => ({ pages: [getPage(null)], pageParams: [null] }),
     getNextPageParam: (page: Item[]) => page[PAGE_SIZE - 1],
-    enabled: useContext(IsVisibleContext),
+    enabled: isVisible,
   });
   const items = useMemo(() => data.pages.flat(), [data.pages]);
   return {
     items,
     loadNextPage: () => {
-      if (hasNextPage) {
-        // Cancelling a refetch in progress would keep the pages that a write has outdated.
+      // Fetching while hidden, or cancelling a refetch, would keep pages that a write has outdated.
+      if (hasNextPage && isVisible) {
         fetchNextPage({ cancelRefetch: false });
       }
     },

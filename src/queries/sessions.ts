@@ -4,7 +4,7 @@ import {
   listOwedSessions,
   listPaidSessions,
 } from '../database/sessionLists';
-import { findSession } from '../database/sessionRows';
+import { findLastEndTime, findSession } from '../database/sessionRows';
 import type { SessionListItem, SessionTotal } from '../domain/ledger';
 import type { Session } from '../domain/session';
 import type { Interval } from '../domain/time';
@@ -13,6 +13,12 @@ import { useDatabaseQuery, usePagedQuery, type PagedList } from './databaseHooks
 /** Returns null once the session is deleted. */
 export function useSessionQuery(sessionId: string): Session | null {
   return useDatabaseQuery(['session', sessionId], (database) => findSession(database, sessionId));
+}
+
+export function useLastEndTimeQuery(tableId: string): number | null {
+  return useDatabaseQuery(['lastEndTime', tableId], (database) =>
+    findLastEndTime(database, tableId),
+  );
 }
 
 export function useOwedSessionsQuery(playerNameKey: string | null): PagedList<SessionListItem> {

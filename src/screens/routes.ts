@@ -8,6 +8,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PlayerBalance } from '../domain/ledger';
 
 export type UnpaidTab = 'owed' | 'settled';
 
@@ -15,7 +16,9 @@ export type PaidFilterName = 'all' | 'cashUp' | 'today' | 'yesterday' | 'custom'
 
 export type DrawerRoutes = {
   Tables: undefined;
-  Unpaid: { tab?: UnpaidTab; paidFilter?: PaidFilterName } | undefined;
+  /** The filters are parameters, so that each arrival from another screen resets them. */
+  Unpaid:
+    { tab?: UnpaidTab; paidFilter?: PaidFilterName; player?: PlayerBalance | null } | undefined;
   Reports: undefined;
   Settings: undefined;
 };

@@ -1,4 +1,4 @@
-import { getFittedFontSize, getLayout } from './layout';
+import { getLayout } from './layout';
 
 test.each([
   [320, 1, 1, 288],
@@ -27,13 +27,4 @@ test.each([
   [820, 2, { isStacked: false, isNarrow: false, isWide: false }],
 ])('width %i at fontScale %d is %j', (width, fontScale, expected) => {
   expect(getLayout({ width, fontScale })).toMatchObject(expected);
-});
-
-test.each([
-  ['£9.20', 288, 40],
-  ['£9.20', Infinity, 40],
-  ['Rp 23,999,976', 288, 36],
-  ['£239,999.76', 100, 15],
-])('%s in %d points gets font size %i of at most 40', (text, availableWidth, expected) => {
-  expect(getFittedFontSize(text, availableWidth, 40)).toBe(expected);
 });

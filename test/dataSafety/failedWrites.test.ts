@@ -11,7 +11,8 @@ describe.each(Object.entries(WRITE_FACTORIES))('%s', (_, createWrite) => {
     statements = recordStatements(database, createWrite(database));
   });
 
-  test('is one transaction that ends with COMMIT', () => {
+  test('is one transaction from its first statement to its last', () => {
+    expect(statements.lastIndexOf('BEGIN IMMEDIATE')).toBe(0);
     expect(statements.indexOf('COMMIT')).toBe(statements.length - 1);
   });
 

@@ -1,12 +1,12 @@
+import { watchStatements } from '../watchStatements';
+
 export const INJECTED_MESSAGE = 'disk I/O error (injected)';
 
 /** Returns the SQL of every statement that `action` executes on `database`. */
 export function recordStatements(database, action) {
-  const executeSpy = jest.spyOn(database, 'execute');
+  const listStatements = watchStatements(database);
   action();
-  const statements = executeSpy.mock.calls.map(([sql]) => sql);
-  executeSpy.mockRestore();
-  return statements;
+  return listStatements();
 }
 
 /** Makes one later statement throw instead of running. failingIndex=0 is the next statement. */

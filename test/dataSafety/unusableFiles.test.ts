@@ -1,29 +1,14 @@
 import { createSqlJsDatabase } from '../../dev/sqlJsDatabase';
 import { migrateDatabase } from '../../src/database/migrations';
 import { listTables } from '../../src/database/tables';
-import { insertOwedSession } from '../builders';
 import { createTestDatabase, openConnection } from '../database';
+import { createClubFile, createConflictingFile, PAGE_BYTE_COUNT } from '../databaseFiles';
 import { matchErrorCode } from '../errorCode';
 import { dumpDatabase } from './dumpDatabase';
 import { INJECTED_MESSAGE, injectFailure, recordStatements } from './injectFailure';
 
-const PAGE_BYTE_COUNT = 4096;
 const NON_WRITING_PRAGMA =
   /^PRAGMA (user_version$|(foreign_keys|synchronous|fullfsync|secure_delete|temp_store) =)/;
-
-function createClubFile(userVersion = 1) {
-  const connection = openConnection();
-  insertOwedSession(createTestDatabase(connection));
-  connection.run(`PRAGMA user_version = ${userVersion}`);
-  return connection.export();
-}
-
-/** The migration creates two tables before it reaches the one that exists. */
-function createConflictingFile() {
-  const connection = openConnection();
-  connection.run("CREATE TABLE settings (value); INSERT INTO settings VALUES ('kept')");
-  return connection.export();
-}
 
 function readBytes(connection) {
   return Buffer.from(connection.export());

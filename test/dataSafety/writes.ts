@@ -5,6 +5,7 @@ import {
   markSessionUnpaid,
   settlePlayerSessions,
   settleSession,
+  stopSession,
 } from '../../src/database/finishedSessions';
 import {
   addFrames,
@@ -116,8 +117,13 @@ export const WRITE_FACTORIES = {
     return () => cancelSession(database, id);
   },
   stopSession(database) {
-    const { id } = insertOnNewTable(insertRunningSession, database);
-    return () => stopSessionAt(database, id, WRITE_TIME, { isPaid: true });
+    const session = insertOnNewTable(insertRunningSession, database);
+    const stop = {
+      stoppedAt: WRITE_TIME,
+      isPaid: true,
+      edit: buildSessionEdit({ ...session, endedAt: WRITE_TIME }),
+    };
+    return () => stopSession(database, session.id, stop, WRITE_TIME);
   },
   editSession(database) {
     const session = insertOnNewTable(insertOwedSession, database);

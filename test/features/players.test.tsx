@@ -13,14 +13,10 @@ import {
 } from '../userActions';
 
 let database;
-
-beforeEach(() => {
-  database = createTestDatabase();
-});
-
 let table;
 
 beforeEach(() => {
+  database = createTestDatabase();
   table = insertTable(database);
   insertOwedSession(database, { table, playerName: 'Sam', startedAt: parseTimeOfDay('12:00') });
 });

@@ -21,14 +21,10 @@ import {
 } from '../userActions';
 
 let database;
-
-beforeEach(() => {
-  database = createTestDatabase();
-});
-
 let table;
 
 beforeEach(() => {
+  database = createTestDatabase();
   table = insertTable(database);
 });
 

@@ -4,8 +4,9 @@ import { insertOwedSession, insertRunningSession, insertTable, START_TIME } from
 import { createTestDatabase } from '../database';
 import { advanceTimers, renderApp } from '../renderApp';
 import { getCard, getControl, openScreen, tap } from '../userActions';
+import { watchStatements } from '../watchStatements';
 import { tapQuickly } from './device';
-import { selectFirstColumn, watchStatements } from './statements';
+import { selectFirstColumn } from './statements';
 import { WRITE_CONTROLS } from './writeControls/all';
 
 let database;

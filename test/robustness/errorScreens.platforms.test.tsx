@@ -1,34 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { createSqlJsDatabase } from '../../dev/sqlJsDatabase';
-import { insertOwedSession, insertRunningSession, insertTable } from '../builders';
+import { insertRunningSession, insertTable } from '../builders';
 import { createTestDatabase, openConnection } from '../database';
+import { createClubFile, createConflictingFile, PAGE_BYTE_COUNT } from '../databaseFiles';
 import { renderApp } from '../renderApp';
 import { getCard, openScreen, tap } from '../userActions';
-import { failStatements, watchStatements } from './statements';
+import { watchStatements } from '../watchStatements';
+import { failStatements } from './statements';
 
 const STORAGE_ERROR = 'Could not open your records';
-const PAGE_BYTE_COUNT = 4096;
 
 beforeEach(() => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
 });
 
-function createClubFile(userVersion = 1) {
-  const connection = openConnection();
-  insertOwedSession(createTestDatabase(connection));
-  connection.run(`PRAGMA user_version = ${userVersion}`);
-  return connection.export();
-}
-
 function createCorruptFile() {
   return createClubFile().fill(0xff, PAGE_BYTE_COUNT, 2 * PAGE_BYTE_COUNT);
-}
-
-function createConflictingFile() {
-  const connection = openConnection();
-  connection.run('CREATE TABLE settings (value)');
-  return connection.export();
 }
 
 function openFile(bytes) {

@@ -10,7 +10,7 @@ import {
 import { createTestDatabase } from '../database';
 import { advanceTimers, renderApp } from '../renderApp';
 import { openScreen, tap } from '../userActions';
-import { watchStatements } from './statements';
+import { watchStatements } from '../watchStatements';
 
 let database;
 

@@ -1,10 +1,3 @@
-/** Starts recording. The returned function lists the SQL that `database` has executed since. */
-export function watchStatements(database) {
-  const executeSpy = jest.spyOn(database, 'execute');
-  executeSpy.mockClear();
-  return () => executeSpy.mock.calls.map(([sql]) => sql);
-}
-
 /** Makes each statement that matches `pattern` throw. The returned function ends the failures. */
 export function failStatements(database, pattern) {
   const { execute } = database;

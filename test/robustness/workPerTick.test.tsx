@@ -5,8 +5,8 @@ import { insertRunningSession, insertTable, START_TIME } from '../builders';
 import { createTestDatabase } from '../database';
 import { advanceTimers, renderApp } from '../renderApp';
 import { openScreen } from '../userActions';
+import { watchStatements } from '../watchStatements';
 import { fireLayout } from './device';
-import { watchStatements } from './statements';
 
 let app;
 

@@ -6,7 +6,7 @@ import { RowPanel } from '../../components/Panel';
 import { Reveal } from '../../components/ScrollArea';
 import type { Bill, BillBasis } from '../../domain/bill';
 import { CLOCK_CHANGED_MESSAGE } from '../../domain/errorMessages';
-import { getOccupiedMs, getPlayedMs } from '../../domain/sessionClock';
+import { getOccupiedMs, getPlayedMs, LONG_RUNNING_MS } from '../../domain/sessionClock';
 import type { BillFormValues } from '../../domain/sessionForms';
 import { DAY_MS, SECOND_MS } from '../../domain/time';
 import { formatClock, formatDuration } from '../../domain/timeFormat';
@@ -31,6 +31,7 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
   });
   const { dirtyFields } = useFormState<BillFormValues>();
   const hasClockWarning = isClockBehind && !dirtyFields.startedAt && !dirtyFields.endedAt;
+  const occupiedMs = bill ? getOccupiedMs(bill) : 0;
   const editTimes = (): void => setIsExpanded(true);
 
   return (
@@ -42,10 +43,14 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
           action={isExpanded ? undefined : { label: 'Correct the times', onPress: editTimes }}
         />
       )}
-      {bill && getOccupiedMs(bill) > DAY_MS && (
+      {occupiedMs >= LONG_RUNNING_MS && (
         <Banner
           tone="warning"
-          message="This session ran for more than 24 hours."
+          message={
+            occupiedMs > DAY_MS
+              ? 'This session ran for more than 24 hours.'
+              : 'This session ran for 6 hours or more.'
+          }
           action={isExpanded ? undefined : { label: 'Correct the end time', onPress: editTimes }}
         />
       )}

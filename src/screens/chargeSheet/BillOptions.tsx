@@ -36,7 +36,7 @@ export function BillOptions({ amountDueMinor }: { amountDueMinor: number | null 
       </View>
       {isAdjusting && (
         <Reveal>
-          <AdjustmentFields />
+          <AdjustmentFields autoFocus />
         </Reveal>
       )}
       {isSplitting && (

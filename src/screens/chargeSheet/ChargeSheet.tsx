@@ -10,7 +10,7 @@ import { FittedAmount } from '../../components/FittedAmount';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { getStopBasis } from '../../domain/bill';
+import { getStopBasis, isBillAdjusted } from '../../domain/bill';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { RunningSession, SessionChange } from '../../domain/session';
 import { isClockBehind } from '../../domain/sessionClock';
@@ -47,8 +47,14 @@ export function ChargeSheet(props: ChargeSheetProps): ReactElement {
 
   function handleStopped(change: SessionChange<RunningSession>): void {
     const amount = formatMoney(getAmountDueMinor(change.after));
-    const message = `${isolateText(tableName)}: ${amount} ${change.after.status}`;
-    showUndo(message, () => undoMutation.mutateAsync(change));
+    const clearedText = isBillAdjusted(basis, change.after)
+      ? ', without your changes to the bill'
+      : '';
+    showUndo({
+      message: `${isolateText(tableName)}: ${amount} ${change.after.status}`,
+      undo: () => undoMutation.mutateAsync(change),
+      undoneMessage: `Undone: ${isolateText(tableName)} is in use again${clearedText}`,
+    });
     onStopped();
   }
 

@@ -8,7 +8,7 @@ import { formatAxisAmount } from '../../domain/reportFormat';
 import { formatDate } from '../../domain/timeFormat';
 import { useFormatter } from '../../queries/settings';
 import { useToday } from '../../queries/useCurrentTime';
-import { estimateTextWidth } from '../../theme/layout';
+import { estimateTextWidth } from '../../theme/textWidth';
 import { fontSizes } from '../../theme/tokens';
 import { createValueAxis, getDayIndex } from './chartGeometry';
 import { PLOT_HEIGHT, RevenuePlot } from './RevenuePlot';

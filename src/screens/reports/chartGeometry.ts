@@ -1,4 +1,5 @@
 import { scaleBand, scaleLinear, scaleQuantize } from 'd3-scale';
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseDay } from '../../domain/dayRange';
 import type { ReportDay } from '../../domain/report';
@@ -9,7 +10,6 @@ const MAX_BAR_WIDTH = 56;
 const MIN_BAR_HEIGHT = 2;
 /** The axis of a chart without revenue still needs a height. */
 const MIN_AXIS_MINOR = 100;
-const DAYS_PER_WEEK = 7;
 
 export interface Bar {
   x: number;
@@ -18,7 +18,7 @@ export interface Bar {
   height: number;
 }
 
-export interface Tick {
+interface Tick {
   amountMinor: number;
   y: number;
 }
@@ -76,7 +76,7 @@ export function getDayIndex(x: number, dayCount: number, plotWidth: number): num
 /** Weekdays for up to a week, dates for up to a quarter, months beyond; thinned to fit. */
 export function getDayLabels(days: ReportDay[], plotWidth: number, fontScale: number): DayLabel[] {
   const isMonthly = days.length > 92;
-  const isWeekly = days.length > 1 && days.length <= DAYS_PER_WEEK;
+  const isWeekly = days.length > 1 && days.length <= daysInWeek;
   const [pattern, labelWidth] = isMonthly ? ['MMM', 38] : isWeekly ? ['EEE', 30] : ['d MMM', 58];
   const candidates = days
     .map(({ day }, index) => ({ day, index }))

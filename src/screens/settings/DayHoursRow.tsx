@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useLayout } from '../../components/useLayout';
 import {
   closesNextDay,
-  setTimeOfDay,
+  getTimeOfDayDate,
   type DayHours,
   type Weekday,
 } from '../../domain/openingHours';
@@ -22,11 +22,6 @@ const WEEKDAY_NAMES: Record<Weekday, string> = {
   5: 'Friday',
   6: 'Saturday',
 };
-
-/** Puts 'HH:mm' on a fixed date without a DST change, on which every time of day exists. */
-export function getTimeOfDayDate(timeOfDay: string): Date {
-  return setTimeOfDay(new Date(2024, 0, 10), timeOfDay);
-}
 
 interface DayHoursRowProps {
   weekday: Weekday;

@@ -5,6 +5,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useSetToast } from '../../components/ToastProvider';
 import {
+  getTimeOfDayDate,
   hasOpeningHours,
   WEEKDAYS,
   type DayHours,
@@ -13,7 +14,7 @@ import {
 } from '../../domain/openingHours';
 import { useFormatter, useSettings, useUpdateSettingsMutation } from '../../queries/settings';
 import { useFeedback } from '../shared/useFeedback';
-import { DayHoursRow, getTimeOfDayDate } from './DayHoursRow';
+import { DayHoursRow } from './DayHoursRow';
 import { SaveError } from './SaveError';
 
 const DISPLAY_ORDER: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
@@ -49,9 +50,11 @@ export function OpeningHoursSection(): ReactElement {
       { openingHours: sameHours as OpeningHours },
       {
         onSuccess: () =>
-          showUndo(`Open ${times.join(' – ')} every day`, () =>
-            undoMutation.mutateAsync({ openingHours }),
-          ),
+          showUndo({
+            message: `Open ${times.join(' – ')} every day`,
+            undo: () => undoMutation.mutateAsync({ openingHours }),
+            undoneMessage: 'Undone: opening hours are as before',
+          }),
       },
     );
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CONTENT_CLASS, Screen, SCROLL_END_CLASS } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
@@ -10,6 +11,7 @@ import { RoundingSection } from './RoundingSection';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
   const { showMessage } = useFeedback();
 
   function handleDataDeleted(): void {
@@ -21,7 +23,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" navigationButton="menu">
       <ScrollArea className={`${CONTENT_CLASS} gap-4 ${SCROLL_END_CLASS}`}>
-        <CurrencySection />
+        {/* Leaving the screen drops an invalid symbol and a refusal that may no longer hold. */}
+        <CurrencySection key={String(isFocused)} />
         <RoundingSection />
         <OpeningHoursSection />
         <DataSection onDeleted={handleDataDeleted} />

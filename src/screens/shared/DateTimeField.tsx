@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Columns } from '../../components/Columns';
 import { Field } from '../../components/Field';
-import { replaceDate, replaceTimeOfDay } from '../../domain/time';
+import { replaceDate } from '../../domain/time';
 import { formatDate } from '../../domain/timeFormat';
+import { applyPickedTimeOfDay } from '../../domain/timesEdit';
+import { useDependencies } from '../../queries/dependencies';
 import { useFormatter } from '../../queries/settings';
 import { useToday } from '../../queries/useCurrentTime';
 import { PickerButton } from './PickerButton';
@@ -13,14 +15,20 @@ const LABELS = {
   endedAt: { field: 'Ended', date: 'End date', time: 'End time' },
 } as const;
 
-export function DateTimeField({ name }: { name: keyof typeof LABELS }): ReactElement {
+interface DateTimeFieldProps {
+  name: keyof typeof LABELS;
+  hint?: string;
+}
+
+export function DateTimeField({ name, hint }: DateTimeFieldProps): ReactElement {
   const { field, fieldState } = useController<Record<string, number>>({ name });
   const { formatTime } = useFormatter();
+  const { getCurrentTime } = useDependencies();
   const today = useToday();
   const labels = LABELS[name];
   const sharedProps = { value: new Date(field.value), isInvalid: fieldState.invalid };
   return (
-    <Field label={labels.field} error={fieldState.error?.message}>
+    <Field label={labels.field} hint={hint} error={fieldState.error?.message}>
       <Columns>
         <PickerButton
           {...sharedProps}
@@ -34,7 +42,9 @@ export function DateTimeField({ name }: { name: keyof typeof LABELS }): ReactEle
           mode="time"
           title={labels.time}
           text={formatTime(field.value)}
-          onChange={(date) => field.onChange(replaceTimeOfDay(field.value, date))}
+          onChange={(date) =>
+            field.onChange(applyPickedTimeOfDay(field.value, date, getCurrentTime()))
+          }
         />
       </Columns>
     </Field>

@@ -3,9 +3,8 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { TextField, type TextFieldProps } from '../../components/TextField';
-import { getNameKey, isolateText, normalizeName } from '../../domain/text';
-import { usePlayerSuggestionsQuery } from '../../queries/players';
-import { useOwedTotalQuery } from '../../queries/sessions';
+import { isolateText, normalizeName } from '../../domain/text';
+import { usePlayerOwedMinorQuery, usePlayerSuggestionsQuery } from '../../queries/players';
 import { useFormatter } from '../../queries/settings';
 
 interface PlayerFieldProps extends Omit<TextFieldProps, 'name'> {
@@ -17,18 +16,17 @@ export function PlayerField({ showsBalance = false, ...props }: PlayerFieldProps
   const { formatMoney } = useFormatter();
   const { field, fieldState } = useController<{ playerName: string }>({ name: 'playerName' });
   const playerName = normalizeName(field.value);
-  const owedMinor = useOwedTotalQuery(getNameKey(playerName)).totalMinor;
+  const owedMinor = usePlayerOwedMinorQuery(showsBalance ? playerName : '');
   const suggestions = usePlayerSuggestionsQuery(fieldState.isDirty ? playerName : '').filter(
     (suggestion) => suggestion !== playerName,
   );
-  const hasBalance = showsBalance && playerName !== '' && owedMinor > 0;
   return (
     <TextField
       name="playerName"
       autoCapitalize="words"
       autoCorrect={false}
       hint={
-        hasBalance
+        owedMinor > 0
           ? `${isolateText(playerName)} already owes ${formatMoney(owedMinor)}.`
           : undefined
       }

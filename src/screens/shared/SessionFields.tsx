@@ -34,7 +34,7 @@ export function TimesFields({ hasPause }: { hasPause: boolean }): ReactElement {
   );
 }
 
-export function AdjustmentFields(): ReactElement {
+export function AdjustmentFields({ autoFocus }: { autoFocus?: boolean }): ReactElement {
   const { field } = useController<BillFormValues, 'adjustmentKind'>({ name: 'adjustmentKind' });
   return (
     <View className="gap-2">
@@ -48,6 +48,7 @@ export function AdjustmentFields(): ReactElement {
         name="adjustmentAmount"
         label="Amount"
         placeholder="Amount"
+        autoFocus={autoFocus}
         isLabelHidden
         suffix={field.value === 'discount' ? 'off' : 'more'}
       />

@@ -2,6 +2,13 @@ import { useSetToast } from '../../components/ToastProvider';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { DomainError } from '../../domain/errors';
 
+interface UndoOffer {
+  message: string;
+  undo: () => Promise<void>;
+  /** Shown after the undo, so that an accidental tap on it is noticed. */
+  undoneMessage: string;
+}
+
 interface Feedback {
   showMessage: (message: string) => void;
   /** For a failed write outside a form. */
@@ -11,18 +18,21 @@ interface Feedback {
     onSuccess: () => void;
     onError: (error: Error) => void;
   };
-  showUndo: (message: string, undo: () => Promise<void>) => void;
+  showUndo: (offer: UndoOffer) => void;
 }
 
 export function useFeedback(): Feedback {
   const setToast = useSetToast();
 
-  function runUndo(undo: () => Promise<void>): void {
-    undo().catch((error: Error) => {
-      // A storage failure can pass, so Undo is offered again. A broken rule is final.
-      const onUndo = error instanceof DomainError ? undefined : () => runUndo(undo);
-      setToast({ message: getErrorMessage(error), isError: true, onUndo });
-    });
+  function runUndo(offer: UndoOffer): void {
+    offer.undo().then(
+      () => setToast({ message: offer.undoneMessage }),
+      (error: Error) => {
+        // A storage failure can pass, so Undo is offered again. A broken rule is final.
+        const onUndo = error instanceof DomainError ? undefined : () => runUndo(offer);
+        setToast({ message: getErrorMessage(error), isError: true, onUndo });
+      },
+    );
   }
 
   function showError(error: Error): void {
@@ -36,6 +46,6 @@ export function useFeedback(): Feedback {
       onSuccess: () => isRetry && setToast(null),
       onError: showError,
     }),
-    showUndo: (message, undo) => setToast({ message, onUndo: () => runUndo(undo) }),
+    showUndo: (offer) => setToast({ message: offer.message, onUndo: () => runUndo(offer) }),
   };
 }

@@ -1,6 +1,6 @@
 import { getAmountDueMinor } from '../../domain/charge';
-import { sumBy } from '../../domain/report';
 import type { FinishedSession, SessionChange } from '../../domain/session';
+import { sumBy } from '../../domain/sumBy';
 import { isolateText } from '../../domain/text';
 import {
   useMarkUnpaidMutation,
@@ -28,9 +28,11 @@ export function usePaymentActions(): PaymentActions {
 
   function showResult(action: string, name: string, changes: SessionChange[]): void {
     const amount = formatMoney(sumBy(changes, ({ after }) => getAmountDueMinor(after)));
-    showUndo(`${action} ${amount} for ${isolateText(name)}`, () =>
-      undoMutation.mutateAsync(changes),
-    );
+    showUndo({
+      message: `${action} ${amount} for ${isolateText(name)}`,
+      undo: () => undoMutation.mutateAsync(changes),
+      undoneMessage: `Undone: ${amount} is ${changes[0]?.before.status} again`,
+    });
   }
 
   return {

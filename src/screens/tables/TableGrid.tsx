@@ -28,9 +28,11 @@ const GridCard = memo(function GridCard({ table, session, onStop }: GridCardProp
   function startSession(): void {
     startMutation.mutate(table.id, {
       onSuccess: (startedSession) =>
-        showUndo(`${isolateText(table.name)} started`, () =>
-          undoMutation.mutateAsync(startedSession),
-        ),
+        showUndo({
+          message: `${isolateText(table.name)} started`,
+          undo: () => undoMutation.mutateAsync(startedSession),
+          undoneMessage: `Undone: ${isolateText(table.name)} is free again`,
+        }),
       onError: showError,
     });
   }

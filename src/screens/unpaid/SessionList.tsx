@@ -1,13 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { CONTENT_CLASS, SCROLL_END_CLASS } from '../../components/Screen';
 import type { SessionListItem } from '../../domain/ledger';
 import type { PagedList } from '../../queries/databaseHooks';
 import { SessionRow } from './SessionRow';
-
-/** By default FlashList scrolls a row that Undo restores at the top out of view. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface SessionListProps {
   list: PagedList<SessionListItem>;
@@ -40,14 +36,15 @@ export function SessionList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       ListHeaderComponent={<View className="w-full max-w-content self-center pb-2">{header}</View>}
       ListEmptyComponent={<View className="px-4 pt-[4vh]">{emptyState}</View>}
       ListFooterComponent={<View className={SCROLL_END_CLASS} />}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      initialNumToRender={12}
+      windowSize={7}
       onEndReached={loadNextPage}
     />
   );

@@ -119,9 +119,10 @@ export const MODEL_OPERATIONS = {
         : { pausedAt: pausedAt ?? floorToSecond(input.currentTime) },
     ),
   resumeSession: (club, input) =>
-    updateSession(club, input, ['running'], ({ pausedAt, pausedMs }) => {
+    updateSession(club, input, ['running'], ({ startedAt, pausedAt, pausedMs }) => {
       const pauseMs = pausedAt === null ? 0 : floorToSecond(input.currentTime) - pausedAt;
-      return { pausedAt: null, pausedMs: pausedMs + Math.max(0, pauseMs) };
+      const isClockBehind = input.currentTime < (pausedAt ?? startedAt + pausedMs);
+      return isClockBehind ? null : { pausedAt: null, pausedMs: pausedMs + pauseMs };
     }),
   changeSessionStart: (club, input) =>
     updateSession(club, input, ['running'], (session) => editStart(session, input)),
@@ -147,7 +148,9 @@ export const MODEL_OPERATIONS = {
         status: isPaid ? 'paid' : 'owed',
         paidAt: isPaid ? floorToSecond(currentTime) : null,
       };
-      return billSession(stopped, input);
+      const billed = billSession(stopped, input);
+      const endsInPause = session.pausedAt !== null && billed?.endedAt > stopped.endedAt;
+      return endsInPause ? null : billed;
     });
     return isStopped && recordUndo(club, [sessionId], [restored]);
   },

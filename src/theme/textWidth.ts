@@ -1,0 +1,20 @@
+/** An upper estimate of the advance width in bold tabular Inter, in em. */
+function getCharacterWidth(character: string): number {
+  if (/[\s.,'’]/.test(character)) {
+    return 0.3;
+  }
+  return /[\d£$a-ln-vx-z]/.test(character) ? 0.67 : 1;
+}
+
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return [...text].reduce((width, character) => width + getCharacterWidth(character), 0) * fontSize;
+}
+
+/** The largest font size, up to maxFontSize, at which `text` fits availableWidth on one line. */
+export function getFittedFontSize(
+  text: string,
+  availableWidth: number,
+  maxFontSize: number,
+): number {
+  return Math.min(maxFontSize, Math.floor(availableWidth / estimateTextWidth(text, 1)));
+}
