@@ -1,5 +1,9 @@
 /** An upper estimate of the advance width in bold tabular Inter, in em. */
 function getCharacterWidth(character: string): number {
+  // Combining marks, and the direction marks around a right-to-left symbol.
+  if (/[\p{Mn}\p{Cf}]/u.test(character)) {
+    return 0;
+  }
   if (/[\s.,'’]/.test(character)) {
     return 0.3;
   }

@@ -54,15 +54,21 @@ export function DayHoursRow(props: DayHoursRowProps): ReactElement {
   }
 
   const times = hours ? (
-    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+    <View className="flex-row flex-wrap items-start gap-x-1.5 gap-y-0.5">
       {renderTimeButton(hours, 'open')}
-      <Text aria-hidden>–</Text>
-      {renderTimeButton(hours, 'close')}
-      {closesNextDay(hours) && (
-        <Text variant="small" color="textMuted">
-          next day
-        </Text>
-      )}
+      <Text aria-hidden className="py-[11px]">
+        –
+      </Text>
+      <View
+        className={`items-center ${uses24HourClock && !isNarrow ? 'flex-row gap-1.5' : 'gap-0.5'}`}
+      >
+        {renderTimeButton(hours, 'close')}
+        {closesNextDay(hours) && (
+          <Text variant="small" color="textMuted">
+            next day
+          </Text>
+        )}
+      </View>
     </View>
   ) : (
     <Text color="textMuted" className="pl-2.5">

@@ -61,7 +61,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
     <Panel className={isStacked ? '' : 'flex-row'}>
       <View
         accessible
-        className={`justify-center py-1.5 pl-3.5 ${isStacked ? '' : 'w-[26%] pr-1'}`}
+        className={`justify-center py-1.5 pl-3.5 ${isStacked ? '' : 'w-[24%] pr-1'}`}
       >
         <Figure label="In use" value={`${inUseCount} of ${tableCount}`} />
       </View>
