@@ -54,7 +54,7 @@ const SAMPLE_STATES = {
   'detail-move-rate': [/^Match Table,/, 'Move table', /^Table 3,/],
   'detail-move-no-free-table': [/^Table 3,/, ...DETAIL, 'Move table'],
   'detail-cancel': [...DETAIL, 'Cancel session'],
-  'detail-cancel-failed-write': [failWrites, ...DETAIL, 'Cancel session', 'Discard it'],
+  'detail-cancel-failed-write': [failWrites, ...DETAIL, 'Cancel session', 'Cancel it'],
   'charge-sheet': [...DETAIL, 'Stop'],
   'charge-sheet-times': [...CHARGE_SHEET, /^Time/],
   'charge-sheet-discount': [...CHARGE_SHEET, 'Discount or extra', fill('Amount', '2')],

@@ -56,7 +56,7 @@ export function TimeInput({
         onChangeText={(text) => changePart(name, text)}
         inputMode="numeric"
         selectTextOnFocus
-        className="h-20 w-24 rounded-button border border-inputBorder bg-surface text-center font-digits text-[48px] text-text"
+        className="h-20 w-24 rounded-button border border-inputBorder bg-surface text-center font-digits text-[48px] text-text outline-none selection:bg-primaryMuted focus:border-2 focus:border-primary"
       />
     );
   }

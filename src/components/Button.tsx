@@ -38,14 +38,14 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { className: variantClass, color } = VARIANTS[variant];
-  const sizeClass = isCompact ? 'min-h-11 py-1' : 'min-h-[54px] py-2';
+  const sizeClass = isCompact ? 'min-h-11 px-3 py-1' : 'min-h-[54px] p-2';
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={hint}
       disabled={isDisabled}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-button px-3 ${sizeClass} ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button ${sizeClass} ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {icon && (
         <Icon glyph={icon} color={color} size={isIconFilled ? 16 : 20} isFilled={isIconFilled} />

@@ -55,7 +55,7 @@ export function DiscardDialog(
       title="Discard changes?"
       message="What you entered here has not been saved."
       confirmLabel="Discard"
-      dismissLabel="Go back"
+      dismissLabel="Stay here"
       {...props}
     />
   );

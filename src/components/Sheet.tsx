@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } fro
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { MAX_CONTENT_WIDTH } from '../theme/layout';
 import { colors, radii } from '../theme/tokens';
 import { DiscardDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     width: '100%',
-    maxWidth: 520,
+    maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -9,7 +9,7 @@ function getDomainMessages(tableName: string): Record<DomainErrorCode, string> {
     DECIMAL_PLACES_LOCKED: 'This can only be changed while there are no sessions.',
     DISCOUNT_EXCEEDS_CHARGE: 'The discount is more than the charge.',
     END_AFTER_PAUSE:
-      'The game was paused before this time. If play went on, close this and tap Resume, then set the paused minutes here.',
+      'The session was paused before this time. If play went on, close this and tap Resume, then set the paused minutes here.',
     END_IN_FUTURE: 'The end cannot be in the future.',
     END_NOT_AFTER_START: 'The end must be after the start.',
     ILLEGAL_TRANSITION: 'This session has already changed.',

@@ -101,7 +101,7 @@ describe('with a session started at 19:00', () => {
     await fillField('Note (optional)', 'Two teas');
 
     await tap('Close');
-    await tap('Go back');
+    await tap('Stay here');
 
     expect(getField('Note (optional)')).toHaveDisplayValue('Two teas');
   });

@@ -151,7 +151,7 @@ describe('Cancel session', () => {
   });
 
   test('confirming frees the table and records no charge', async () => {
-    await tap('Discard it');
+    await tap('Cancel it');
 
     expect(getCard('Table 1')).toHaveAccessibleName(/Free$/);
     expect(listControlNames(/^(Taken today|Unpaid) /)).toEqual([

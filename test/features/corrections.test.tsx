@@ -30,7 +30,7 @@ test('the end of a paused session cannot be moved into the pause', async () => {
 
   await pickDateTime('End time', '2027-01-09 20:00');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/^The game was paused before this time/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^The session was paused before this time/);
 });
 
 test('the charge sheet offers to correct the end of a session of 6 hours', async () => {
@@ -42,7 +42,7 @@ test('the charge sheet offers to correct the end of a session of 6 hours', async
   expect(getControl('Correct the end time')).toBeOnTheScreen();
 });
 
-test('a start before the end of the previous game on the table is pointed out', async () => {
+test('a start before the end of the previous session on the table is pointed out', async () => {
   const table = insertTable(database);
   insertPaidSession(database, { table, endedAt: parseTimeOfDay('18:58') });
   insertRunningSession(database, { table });
@@ -52,7 +52,7 @@ test('a start before the end of the previous game on the table is pointed out', 
 
   await tap('5 min earlier');
 
-  expect(screen.getByText('The previous game on this table ran until 18:58.')).toBeOnTheScreen();
+  expect(screen.getByText('The previous session on this table ran until 18:58.')).toBeOnTheScreen();
 });
 
 test.each([

@@ -63,11 +63,11 @@ describe('a new table beside "Table 3", pool at 8.50', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
-  test('Go back in the discard question keeps the input', async () => {
+  test('Stay here in the discard question keeps the input', async () => {
     await fillField('Name', 'Table 4');
 
     await tap('Close');
-    await tap('Go back');
+    await tap('Stay here');
 
     expect(getField('Name')).toHaveDisplayValue('Table 4');
   });

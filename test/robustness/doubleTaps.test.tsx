@@ -80,7 +80,7 @@ describe('the second tap of a double tap', () => {
   test.each([
     ['Paid now', 'Stop', [/^Table 1,/], 'running'],
     ['Paid now', 'Stop Table 1', [], 'running'],
-    ['Discard it', 'Cancel session', [/^Table 1,/], 'running'],
+    ['Cancel it', 'Cancel session', [/^Table 1,/], 'running'],
     [/^Table 1,/, 'Paid now', ['Stop Table 1'], 'paid'],
     ['Undo', 'Pay later', ['Stop Table 1'], 'owed'],
   ])(

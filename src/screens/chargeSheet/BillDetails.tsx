@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
@@ -9,7 +10,7 @@ import { CLOCK_CHANGED_MESSAGE } from '../../domain/errorMessages';
 import { getOccupiedMs, getPlayedMs, LONG_RUNNING_MS } from '../../domain/sessionClock';
 import type { BillFormValues } from '../../domain/sessionForms';
 import { DAY_MS, SECOND_MS } from '../../domain/time';
-import { formatClock, formatDuration } from '../../domain/timeFormat';
+import { formatClock, formatDuration, formatRelativeDate } from '../../domain/timeFormat';
 import { useFormatter } from '../../queries/settings';
 import { useToday } from '../../queries/useCurrentTime';
 import { AdjustmentRow } from '../shared/AdjustmentRow';
@@ -23,14 +24,15 @@ interface BillDetailsProps {
 
 /** The arithmetic of the bill. The Time row expands into the fields that correct it. */
 export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): ReactElement {
-  const { formatCalculation, formatTimestamp } = useFormatter();
+  const { formatCalculation, formatTime, formatTimestamp } = useFormatter();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
-  const times = useWatch<BillFormValues, ['startedAt', 'endedAt']>({
+  const [startedAt, endedAt] = useWatch<BillFormValues, ['startedAt', 'endedAt']>({
     name: ['startedAt', 'endedAt'],
   });
   const { dirtyFields } = useFormState<BillFormValues>();
   const hasClockWarning = isClockBehind && !dirtyFields.startedAt && !dirtyFields.endedAt;
+  const endDate = isSameDay(startedAt, endedAt) ? '' : `${formatRelativeDate(endedAt, today)} `;
   const occupiedMs = bill ? getOccupiedMs(bill) : 0;
   const editTimes = (): void => setIsExpanded(true);
 
@@ -58,7 +60,7 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
         <>
           <DetailRow
             label="Time"
-            value={times.map((time) => formatTimestamp(time, today)).join(' – ')}
+            value={`${formatTimestamp(startedAt, today)} – ${endDate}${formatTime(endedAt)}`}
             isExpanded={isExpanded}
             // Invalid times keep their fields, and so their message, in view.
             onPress={() => setIsExpanded(!isExpanded || bill === null)}

@@ -43,7 +43,7 @@ export function ChargeSheet(props: ChargeSheetProps): ReactElement {
   const basis = getStopBasis(session, stoppedAt, useSettings().roundingMinutes);
   const { form, bill } = useBillForm(session, basis);
   const amountDueMinor = bill && getAmountDueMinor(bill);
-  const title = `${isolateText(tableName)} · Charge`;
+  const title = `${isolateText(tableName)}\u00a0· Charge`;
 
   function handleStopped(change: SessionChange<RunningSession>): void {
     const amount = formatMoney(getAmountDueMinor(change.after));

@@ -1,11 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
 import { Field } from '../../components/Field';
 import { SaveFooter } from '../../components/SaveFooter';
 import { CONTENT_CLASS, Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { TextField } from '../../components/TextField';
+import { useLayout } from '../../components/useLayout';
 import type { FinishedSession } from '../../domain/session';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/text';
 import { useEditSessionMutation } from '../../queries/finishedSessions';
@@ -16,6 +18,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { ChargePreview } from './ChargePreview';
 
 export function EditSessionForm({ session }: { session: FinishedSession }): ReactElement {
+  const { isNarrow } = useLayout();
   const mutation = useEditSessionMutation(session.id);
   const { form, bill } = useBillForm(session, session);
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
@@ -37,8 +40,14 @@ export function EditSessionForm({ session }: { session: FinishedSession }): Reac
             <AdjustmentFields />
           </Field>
 
-          <TextField name="frames" label="Frames" inputMode="numeric" />
-          <PlayerField label="Player" lengthLimit={MAX_NAME_LENGTH} />
+          <View className={isNarrow ? 'gap-3' : 'flex-row gap-2.5'}>
+            <View className={isNarrow ? '' : 'w-[28%]'}>
+              <TextField name="frames" label="Frames" inputMode="numeric" />
+            </View>
+            <View className={isNarrow ? '' : 'flex-1'}>
+              <PlayerField label="Player" lengthLimit={MAX_NAME_LENGTH} />
+            </View>
+          </View>
 
           <TextField name="note" label="Note" multiline lengthLimit={MAX_NOTE_LENGTH} />
         </ScrollArea>

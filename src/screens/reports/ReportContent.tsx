@@ -44,7 +44,7 @@ export function ReportContent({ range }: { range: DayRange }): ReactElement {
       <EmptyState
         picture={<EmptyStateIcon glyph={ChartColumn} />}
         title={'No finished sessions\nin this range.'}
-        message="Try a longer range."
+        message="Stop a session, or try other dates."
       />
     );
   }
@@ -65,6 +65,9 @@ export function ReportContent({ range }: { range: DayRange }): ReactElement {
           <FittedAmount text={revenue} fontSize={40} />
         </View>
         <RevenueChart days={report.days} />
+        <Text variant="caption" color="textMuted">
+          By day of play, paid or owed.
+        </Text>
       </Panel>
       <Columns>
         <Statistic label="Paid" value={formatMoney(report.paidMinor)} />

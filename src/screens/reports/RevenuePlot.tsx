@@ -7,6 +7,8 @@ import { colors } from '../../theme/tokens';
 import { getBars, getBarsPath, getDayLabels, type ValueAxis } from './chartGeometry';
 
 export const PLOT_HEIGHT = 140;
+/** A selected bar that is thinner or lower than this also gets a vertical line. */
+const MIN_VISIBLE_BAR_SIZE = 4;
 const LABEL_WIDTH = 60;
 
 interface RevenuePlotProps {
@@ -39,13 +41,15 @@ export function RevenuePlot({ days, axis, width, selectedIndex }: RevenuePlotPro
         <Path path={barsPath} color={colors.chartSnooker} />
         {selectedBar && days.length > 1 && (
           <>
-            <Rect
-              x={selectedBar.x + selectedBar.width / 2 - 0.75}
-              y={0}
-              width={1.5}
-              height={PLOT_HEIGHT}
-              color={colors.accent}
-            />
+            {Math.min(selectedBar.width, selectedBar.height) < MIN_VISIBLE_BAR_SIZE && (
+              <Rect
+                x={selectedBar.x + selectedBar.width / 2 - 0.75}
+                y={0}
+                width={1.5}
+                height={PLOT_HEIGHT}
+                color={colors.accent}
+              />
+            )}
             <Path path={getBarsPath([selectedBar])} color={colors.accent} />
           </>
         )}

@@ -11,12 +11,20 @@ import { isolateText } from '../../domain/text';
 import { useSettings } from '../../queries/settings';
 import { useStackNavigation } from '../routes';
 
-/** A longer name goes above its bar. */
+/** One longer name puts every name above its bar, so that all bars keep the same scale. */
 const MAX_INLINE_NAME_LENGTH = 13;
 
-function UtilisationRow({ table }: { table: ReportTable }): ReactElement {
-  const name = isolateText(table.name) + (table.retired ? ' (retired)' : '');
-  const isStacked = useLayout().isStacked || name.length > MAX_INLINE_NAME_LENGTH;
+function getRowName(table: ReportTable): string {
+  return isolateText(table.name) + (table.retired ? ' (retired)' : '');
+}
+
+interface UtilisationRowProps {
+  table: ReportTable;
+  isStacked: boolean;
+}
+
+function UtilisationRow({ table, isStacked }: UtilisationRowProps): ReactElement {
+  const name = getRowName(table);
   const percent = formatPercent(table.utilisationPercent);
   return (
     <View
@@ -46,6 +54,11 @@ function UtilisationRow({ table }: { table: ReportTable }): ReactElement {
 export function UtilisationPanel({ report }: { report: Report }): ReactElement {
   const navigation = useStackNavigation();
   const { openingHours } = useSettings();
+  const layout = useLayout();
+  const hasLongName = report.tables.some(
+    (table) => getRowName(table).length > MAX_INLINE_NAME_LENGTH,
+  );
+  const isStacked = layout.isStacked || (hasLongName && !layout.isWide);
   const overall = formatPercent(report.overallUtilisationPercent);
   return (
     <Panel className="gap-3 p-4">
@@ -66,7 +79,7 @@ export function UtilisationPanel({ report }: { report: Report }): ReactElement {
         </View>
       </View>
       {report.tables.map((table) => (
-        <UtilisationRow key={table.id} table={table} />
+        <UtilisationRow key={table.id} table={table} isStacked={isStacked} />
       ))}
       {!hasOpeningHours(openingHours) && (
         <Banner

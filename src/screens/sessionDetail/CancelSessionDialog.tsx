@@ -22,7 +22,7 @@ export function CancelSessionDialog(props: CancelSessionDialogProps): ReactEleme
       title="Cancel this session?"
       message={`${isolateText(tableName)} becomes free, and the ${charge} so far is not charged or recorded.`}
       dismissLabel="Keep it"
-      confirmLabel="Discard it"
+      confirmLabel="Cancel it"
       error={mutation.error}
       onConfirm={() =>
         mutation.mutate(session.id, { onSuccess: () => showMessage('Session cancelled') })

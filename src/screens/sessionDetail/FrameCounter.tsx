@@ -34,7 +34,7 @@ export function FrameCounter({ session }: { session: RunningSession }): ReactEle
           {session.frames}
         </Text>
         <Text variant="overline" color="textMuted">
-          Frames
+          {session.frames === 1 ? 'Frame' : 'Frames'}
         </Text>
       </View>
       <IconButton

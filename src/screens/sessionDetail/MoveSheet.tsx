@@ -56,13 +56,13 @@ function TargetList({ session, onSelect }: TargetListProps): ReactElement {
       <EmptyState
         picture={<EmptyStateIcon glyph={ArrowLeftRight} />}
         title={`No ${session.tableType} table\nis free.`}
-        message="A game can only move to a free table of the same type."
+        message="A session can only move to a free table of the same type."
       />
     );
   }
   return (
     <>
-      <Text color="textMuted">The clock, frames and player move with the game.</Text>
+      <Text color="textMuted">The clock, frames and player move with the session.</Text>
       <RowPanel>
         {freeTables.map((table) => (
           <TableRow

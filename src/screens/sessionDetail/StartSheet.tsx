@@ -34,7 +34,7 @@ export function StartSheet({ session, onClose }: StartSheetProps): ReactElement 
   const startedAt = useWatch({ control: form.control, name: 'startedAt' });
   const overlapHint =
     lastEndTime !== null && startedAt < truncateToMinute(lastEndTime)
-      ? `The previous game on this table ran until ${formatTime(lastEndTime)}.`
+      ? `The previous session on this table ran until ${formatTime(lastEndTime)}.`
       : undefined;
   const save = form.handleSubmit((edit) => mutation.mutate(edit, { onSuccess: onClose }));
 

@@ -81,7 +81,7 @@ export function CurrencySection(): ReactElement {
       <SaveError mutation={decimalsMutation} />
       {hasSessions && !decimalsMutation.isError && (
         <Text variant="caption" color="textMuted">
-          Amounts are fixed once you have sessions.
+          Decimals cannot change once you have sessions.
         </Text>
       )}
     </Section>

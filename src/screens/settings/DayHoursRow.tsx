@@ -71,15 +71,15 @@ export function DayHoursRow(props: DayHoursRowProps): ReactElement {
       </View>
     </View>
   ) : (
-    <Text color="textMuted" className="pl-2.5">
+    <Text color="textMuted" className="py-[11px] pl-2.5">
       {closedLabel}
     </Text>
   );
 
   return (
     <View className="py-1.5">
-      <View className="flex-row items-center gap-1">
-        <Text aria-hidden variant="bodyStrong" className="min-w-10">
+      <View className="flex-row items-start gap-1">
+        <Text aria-hidden variant="bodyStrong" className="min-w-10 py-[11px]">
           {dayName.slice(0, 3)}
         </Text>
         <View className="flex-1">{!hasOwnLine && times}</View>

@@ -10,7 +10,7 @@ const WARNINGS = {
   },
   longRunning: {
     message: 'Still playing?',
-    detail: 'Started over 6 hours ago. If the game is over, tap Stop and correct the end time.',
+    detail: 'Started over 6 hours ago. If play is over, tap Stop and correct the end time.',
   },
 } as const;
 

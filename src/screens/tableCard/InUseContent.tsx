@@ -80,7 +80,8 @@ export function InUseContent(props: InUseContentProps): ReactElement {
         )}
       </Touchable>
       <View className="flex-row flex-wrap items-center justify-between gap-y-1.5">
-        <View aria-hidden>
+        {/* The status takes the spare width, so the pill widens only on a line of its own. */}
+        <View aria-hidden className="grow-[1000]">
           <Text variant="smallStrong" color={isPaused ? 'onFelt' : 'scoreboardDigit'}>
             {status}
           </Text>
@@ -92,9 +93,9 @@ export function InUseContent(props: InUseContentProps): ReactElement {
           aria-label={`Stop ${tableName}`}
           disabled={!actions}
           onPress={actions?.onStop}
-          className="-my-1.5 ml-auto min-h-11 justify-center py-1.5"
+          className="-my-1.5 min-h-11 grow justify-center py-1.5"
         >
-          <View className="min-h-8 flex-row items-center gap-1 rounded-full bg-scoreboardDigit px-2">
+          <View className="min-h-8 flex-row items-center justify-center gap-1 rounded-full bg-scoreboardDigit px-2">
             <Icon glyph={Square} size={10} color="scoreboard" isFilled />
             <Text variant="captionStrong" color="scoreboard" isTabular>
               {charge}

@@ -29,7 +29,7 @@ export function OwedList({ player, onSelectPlayer }: PlayerSelection): ReactElem
         <EmptyState
           picture={<EmptyStateIcon glyph={Check} />}
           title="Nothing owed."
-          message="Sessions left to pay later will wait here."
+          message="Sessions to pay later will wait here."
         />
       }
     />

@@ -41,8 +41,9 @@ export function SessionList({
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       ListHeaderComponent={<View className="w-full max-w-content self-center pb-2">{header}</View>}
-      ListEmptyComponent={<View className="px-4 pt-[4vh]">{emptyState}</View>}
+      ListEmptyComponent={<View className="grow px-4">{emptyState}</View>}
       ListFooterComponent={<View className={SCROLL_END_CLASS} />}
+      contentContainerClassName="grow"
       initialNumToRender={12}
       windowSize={7}
       onEndReached={loadNextPage}

@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TypeBall } from '../../components/felt/Balls';
 import { Text } from '../../components/Text';
@@ -15,6 +15,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { formatDate, formatDuration, formatRelativeDate } from '../../domain/timeFormat';
 import { useFormatter } from '../../queries/settings';
 import { useToday } from '../../queries/useCurrentTime';
+import { fontSizes } from '../../theme/tokens';
 import { useStackNavigation } from '../routes';
 
 /** A longer amount leaves too little room beside the button, so it goes above it. */
@@ -42,14 +43,16 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const layout = useLayout();
+  const { fontScale } = useWindowDimensions();
   const { playerName, tableName, note } = session;
-  const isStacked = layout.isStacked || (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
+  const isTitleLong = (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
+  const isStacked = layout.isStacked || (isTitleLong && !layout.isWide);
   const times = describeTimes(session, formatter, useToday());
   const amount = formatter.formatMoney(getAmountDueMinor(session));
   const title = [playerName, tableName].filter(Boolean).join(', ');
   const isOwed = session.status === 'owed';
-  const isInline =
-    isStacked || (isOwed && !layout.isNarrow && amount.length <= MAX_INLINE_AMOUNT_LENGTH);
+  const hasRoom = layout.isWide || (!layout.isNarrow && amount.length <= MAX_INLINE_AMOUNT_LENGTH);
+  const isInline = isStacked || (isOwed && hasRoom);
 
   return (
     <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
@@ -58,11 +61,15 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
         onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
         className={`min-h-[64px] justify-center gap-px self-stretch pt-2.5 ${isStacked ? '' : 'flex-1 pb-2.5'}`}
       >
-        <View className="flex-row items-center gap-1.5">
-          <TypeBall type={session.tableType} />
+        <View className="flex-row gap-1.5">
+          <View className="justify-center" style={{ height: fontSizes[15].lineHeight * fontScale }}>
+            <TypeBall type={session.tableType} />
+          </View>
           <Text variant="bodyStrong" className="shrink">
             {isolateText(playerName || tableName)}
-            {playerName !== '' && <Text color="textMuted">{` · ${isolateText(tableName)}`}</Text>}
+            {playerName !== '' && (
+              <Text color="textMuted">{`\u00a0· ${isolateText(tableName)}`}</Text>
+            )}
           </Text>
         </View>
         <Text variant="caption" color="textMuted">
@@ -77,7 +84,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
       <View
         className={
           isInline
-            ? 'flex-row flex-wrap items-center justify-between gap-x-2.5 py-2'
+            ? 'flex-row flex-wrap items-center justify-end gap-x-2.5 py-2'
             : 'items-end pt-2.5'
         }
       >

@@ -10,7 +10,7 @@ export function SettleAllButton({ player }: { player: PlayerBalance }): ReactEle
   const { settlePlayer } = usePaymentActions();
   return (
     <Button
-      label={`Settle all for ${isolateText(player.playerName)} · ${formatMoney(player.totalMinor)}`}
+      label={`Settle all for ${isolateText(player.playerName)} ·\u00a0${formatMoney(player.totalMinor)}`}
       onPress={() => settlePlayer(player.playerNameKey, player.playerName)}
     />
   );

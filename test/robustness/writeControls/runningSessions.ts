@@ -83,7 +83,7 @@ export const RUNNING_CONTROLS = [
     title: 'Cancel session',
     insertRows: insertRunningSession,
     open: createTapSequence(CARD, 'Cancel session'),
-    name: 'Discard it',
+    name: 'Cancel it',
     sql: STATUS_SQL,
     expected: [],
   },
