@@ -1,9 +1,14 @@
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
+import { useLayout } from '../../components/useLayout';
 import type { PlayerBalance } from '../../domain/ledger';
 import { usePlayerBalancesQuery } from '../../queries/players';
 import { useFormatter } from '../../queries/settings';
+
+/** The number of wrapped chips that are shown at first, and that each tap on More adds. */
+const WRAPPED_CHIP_STEP = 10;
 
 export interface PlayerSelection {
   player: PlayerBalance | null;
@@ -13,9 +18,47 @@ export interface PlayerSelection {
 /** A balance per player, largest first. Selecting one filters the list. */
 export function PlayerChips({ player, onSelectPlayer }: PlayerSelection): ReactElement | null {
   const { formatMoney } = useFormatter();
+  const { isWide } = useLayout();
+  const isShort = useIsShortWindow();
   const { items, loadNextPage } = usePlayerBalancesQuery();
+  const [wrappedCount, setWrappedCount] = useState(WRAPPED_CHIP_STEP);
   if (items.length === 0) {
     return null;
+  }
+
+  function renderChip(item: PlayerBalance): ReactElement {
+    return (
+      <Chip
+        key={item.playerNameKey}
+        role="radio"
+        label={item.playerName}
+        value={formatMoney(item.totalMinor)}
+        isActive={item.playerNameKey === player?.playerNameKey}
+        onPress={() => onSelectPlayer(item)}
+      />
+    );
+  }
+
+  function showMoreChips(): void {
+    setWrappedCount(wrappedCount + WRAPPED_CHIP_STEP);
+    if (wrappedCount + WRAPPED_CHIP_STEP >= items.length) {
+      loadNextPage();
+    }
+  }
+
+  const allChip = (
+    <Chip role="radio" label="All" isActive={!player} onPress={() => onSelectPlayer(null)} />
+  );
+
+  // On a tablet a scrolling row would end mid-amount, far from the edge of the screen.
+  if (isWide && !isShort) {
+    return (
+      <View role="radiogroup" aria-label="Player" className="flex-row flex-wrap gap-x-2 px-4">
+        {allChip}
+        {items.slice(0, wrappedCount).map(renderChip)}
+        {items.length > wrappedCount && <Chip label="More" onPress={showMoreChips} />}
+      </View>
+    );
   }
   return (
     <FlatList
@@ -27,18 +70,8 @@ export function PlayerChips({ player, onSelectPlayer }: PlayerSelection): ReactE
       data={items}
       keyExtractor={(item) => item.playerNameKey}
       onEndReached={loadNextPage}
-      ListHeaderComponent={
-        <Chip role="radio" label="All" isActive={!player} onPress={() => onSelectPlayer(null)} />
-      }
-      renderItem={({ item }) => (
-        <Chip
-          role="radio"
-          label={item.playerName}
-          value={formatMoney(item.totalMinor)}
-          isActive={item.playerNameKey === player?.playerNameKey}
-          onPress={() => onSelectPlayer(item)}
-        />
-      )}
+      ListHeaderComponent={allChip}
+      renderItem={({ item }) => renderChip(item)}
     />
   );
 }
