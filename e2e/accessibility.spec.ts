@@ -24,6 +24,10 @@ function listSmallTargets(page) {
     );
 }
 
+async function listViolations(page) {
+  return [...(await listAxeViolations(page)), ...(await listSmallTargets(page))];
+}
+
 // Without transitions, no colour is measured halfway through a fade.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -36,7 +40,19 @@ for (const { name, expectedError, enter } of STATES.filter(
     test(`${name} has no serious accessibility violation`, async ({ app, page }) => {
       await enter(app);
 
-      expect([...(await listAxeViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
+      expect(await listViolations(page)).toEqual([]);
     });
   });
 }
+
+// Reduce Motion replaces the drawer, so the states above do not include the sliding one.
+test.describe(() => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+  test('the sliding drawer has no serious accessibility violation', async ({ app, page }) => {
+    await app.open('sample');
+    await app.tap('Open menu');
+    await expect(app.getButton('Settings')).toBeInViewport({ ratio: 1 });
+
+    expect(await listViolations(page)).toEqual([]);
+  });
+});

@@ -1,4 +1,11 @@
-import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { getDrawerStatusFromState } from '@react-navigation/drawer';
+import {
+  CommonActions,
+  DrawerActions,
+  type DrawerNavigationState,
+  type NavigationHelpers,
+  type ParamListBase,
+} from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
@@ -43,9 +50,14 @@ export function getDrawerWidth(windowWidth: number): number {
   return Math.min(304, windowWidth - 48);
 }
 
-export function DrawerContent({ state, navigation }: DrawerContentComponentProps): ReactElement {
+export interface DrawerContentProps {
+  state: DrawerNavigationState<ParamListBase>;
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch'>;
+}
+
+export function DrawerContent({ state, navigation }: DrawerContentProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isOpen = useDrawerStatus() === 'open';
+  const isOpen = getDrawerStatusFromState(state) === 'open';
   const { isNarrow } = useLayout();
   const drawerWidth = getDrawerWidth(useWindowDimensions().width);
   return (
@@ -69,7 +81,11 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
                 aria-label={name}
                 accessibilityHint={isCurrent ? 'Current screen' : undefined}
                 focusable={isOpen}
-                onPress={() => (isCurrent ? navigation.closeDrawer() : navigation.navigate(name))}
+                onPress={() =>
+                  navigation.dispatch(
+                    isCurrent ? DrawerActions.closeDrawer() : CommonActions.navigate(name),
+                  )
+                }
                 className={`min-h-[54px] flex-row flex-wrap content-center items-center gap-x-3.5 gap-y-1 rounded-button px-3.5 py-2 ${isCurrent ? 'bg-primaryMuted' : ''}`}
               >
                 <Icon glyph={icon} size={22} color={color} />

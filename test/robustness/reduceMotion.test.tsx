@@ -4,7 +4,7 @@ import { insertRunningSession } from '../builders';
 import { createTestDatabase } from '../database';
 import { advanceTimers, renderApp } from '../renderApp';
 import { getControl, tap } from '../userActions';
-import { getModals } from './device';
+import { getModals, installBackButton } from './device';
 
 // Reanimated reads the system setting once, when it loads.
 jest.mock('react-native-reanimated', () => ({
@@ -58,3 +58,42 @@ test.each([
     expect(getModals()).toHaveLength(expectedCount);
   },
 );
+
+test.each([
+  [true, ['Menu']],
+  [false, []],
+])('with Reduce Motion %s, Open menu shows the modals %j', async (isMotionReduced, expected) => {
+  await renderClub(isMotionReduced);
+
+  await tap('Open menu');
+
+  expect(getModals().map(({ props }) => props['aria-label'])).toEqual(expected);
+});
+
+describe('the drawer under Reduce Motion', () => {
+  let pressBackButton;
+
+  beforeEach(async () => {
+    pressBackButton = installBackButton();
+    await renderClub(true);
+    await tap('Open menu');
+  });
+
+  test('an entry opens its screen', async () => {
+    await tap('Reports');
+
+    expect(screen.getByRole('heading', { name: 'Reports' })).toBeOnTheScreen();
+  });
+
+  test.each(['Tables', 'Reports'])('the entry %s closes it', async (name) => {
+    await tap(name);
+
+    expect(getModals()).toEqual([]);
+  });
+
+  test("Android's back button closes it", async () => {
+    await pressBackButton();
+
+    expect(getModals()).toEqual([]);
+  });
+});
