@@ -7,6 +7,7 @@ const setTime = (time) => (app) => app.setTime(time);
 const executeSql = (sql) => (app) => app.executeSql(sql);
 const pickTime = (name, time) => (app) => app.pickTime(name, time);
 const pickDate = (name, date, monthOffset) => (app) => app.pickDate(name, date, monthOffset);
+const addTable = (name, hourlyRate) => (app) => app.addTable(name, hourlyRate);
 const failWrites = (app) => app.failWrites();
 const scrollToEnd = async ({ page }) => {
   await page.mouse.move(160, 400);
@@ -93,7 +94,7 @@ const SAMPLE_STATES = {
     (app) => app.tap('Open on Monday', 'switch'),
     scrollToEnd,
   ],
-  'settings-refused': [...SETTINGS, tapRadio('£12'), fill('Symbol', '')],
+  'settings-invalid-symbol': [...SETTINGS, fill('Symbol', '')],
   'settings-failed-write': [failWrites, ...SETTINGS, tapRadio('Next 5 min')],
   'settings-delete-all': [...SETTINGS, 'Delete all data', fill('Type DELETE to confirm', 'DEL')],
   'error-storage': [executeSql('DROP TABLE sessions'), 'Open menu', 'Reports'],
@@ -105,7 +106,10 @@ const FRESH_STATES = {
   'new-table': ['Add table'],
   'new-table-invalid': ['Add table', 'Save'],
   owed: UNPAID,
+  settled: [...SETTLED, tapRadio('All')],
   reports: REPORTS,
+  settings: SETTINGS,
+  'settings-decimals-refused': [addTable('Table 1', '7.50'), ...SETTINGS, tapRadio('£12')],
 };
 
 const LONG_TABLE = /^The Championship/;

@@ -4,7 +4,7 @@ import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Pick<TouchableProps, 'onPress' | 'role' | 'isRepeatable'> {
+export interface ChipProps extends Pick<TouchableProps, 'onPress' | 'role' | 'isRepeatable'> {
   label: string;
   /** An amount after the label. */
   value?: string;

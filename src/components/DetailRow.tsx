@@ -23,7 +23,7 @@ export function DetailRow(props: DetailRowProps): ReactElement {
   const content = (
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
       <Text color="textMuted">{label}</Text>
-      <Text variant="bodyStrong" color={valueColor} className="shrink grow text-right">
+      <Text variant="bodyStrong" color={valueColor} className="shrink">
         {value}
       </Text>
     </View>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyStateProps {
   picture: ReactNode;
@@ -11,8 +12,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ picture, title, message, action }: EmptyStateProps): ReactElement {
+  const spacingClass = useIsShortWindow() ? 'gap-4 py-4' : 'gap-6 py-6';
   return (
-    <View className="grow items-center justify-center gap-6 px-2 py-6">
+    <View className={`grow items-center justify-center px-2 ${spacingClass}`}>
       {picture}
       <View className="max-w-[340px] items-center gap-2">
         <Text role="heading" variant="title" className="text-center">
@@ -28,10 +30,11 @@ export function EmptyState({ picture, title, message, action }: EmptyStateProps)
 }
 
 export function EmptyStateIcon({ glyph }: { glyph: IconGlyph }): ReactElement {
+  const isShort = useIsShortWindow();
   return (
     <View className="rounded-full border border-accent p-1.5">
-      <View className="h-24 w-24 items-center justify-center rounded-full bg-primaryMuted">
-        <Icon glyph={glyph} size={40} color="primary" />
+      <View className={`rounded-full bg-primaryMuted ${isShort ? 'p-4' : 'p-7'}`}>
+        <Icon glyph={glyph} size={isShort ? 28 : 40} color="primary" />
       </View>
     </View>
   );

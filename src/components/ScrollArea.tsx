@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useMeasuredSize } from './useMeasuredSize';
+import { useScrollDividers } from './useScrollDividers';
 
 type ViewInstance = ComponentRef<typeof View>;
 
@@ -30,6 +31,7 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
   const contentRef = useRef<ViewInstance>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const dividerProps = useScrollDividers();
 
   const reveal = useCallback(
     (view: ViewInstance) => {
@@ -50,8 +52,15 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
       ref={scrollRef}
       contentContainerClassName="grow"
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-      onScroll={(event) => (offsetRef.current = event.nativeEvent.contentOffset.y)}
+      {...dividerProps}
+      onLayout={(event) => {
+        setViewportHeight(event.nativeEvent.layout.height);
+        dividerProps.onLayout(event);
+      }}
+      onScroll={(event) => {
+        offsetRef.current = event.nativeEvent.contentOffset.y;
+        dividerProps.onScroll(event);
+      }}
       scrollEventThrottle={16}
     >
       <View ref={contentRef} collapsable={false} className={`grow ${className}`}>

@@ -91,8 +91,8 @@ export function Sheet(props: SheetProps): ReactElement {
               <IconButton label="Close" icon={X} onPress={dismiss} />
             </View>
           </View>
-          <ScrollArea className="gap-2.5 px-4 pb-3 pt-1">{children}</ScrollArea>
-          {footer && <View className="gap-2 px-4 pb-4 pt-1">{footer}</View>}
+          <ScrollArea className="gap-2.5 px-4 pb-2 pt-0.5">{children}</ScrollArea>
+          {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
         </Animated.View>
       </View>
       {isConfirmingDiscard && (

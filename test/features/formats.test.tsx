@@ -45,13 +45,14 @@ describe('changing to whole-number amounts', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Corner is not a whole number/);
   });
 
-  test('it is refused while a session exists', async () => {
+  test('it is not offered while a session exists', async () => {
     insertOwedSession(database);
+    await renderApp({ database });
 
-    await chooseWholeNumbers();
+    await openScreen('Settings');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/while there are no sessions/);
-    expect(getControl('£12.00', 'radio')).toBeChecked();
+    expect(listControlNames(/£/, 'radio')).toEqual([]);
+    expect(screen.getByText('Decimals are fixed once you have sessions.')).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { insertOwedSession, insertRunningSession, insertTable } from '../builders';
 import { createTestDatabase } from '../database';
 import { renderApp } from '../renderApp';
+import { setWindow } from '../robustness/device';
 import { parseTimeOfDay } from '../sessionValues';
 import {
   fillField,
@@ -67,6 +68,17 @@ test('"Sam" owing 9.20 and "sam " owing 24.00 have one balance of 33.20', async 
   await openScreen('Unpaid');
 
   expect(listControlNames(/£/, 'radio')).toEqual([expect.stringMatching(/^sam £33\.20$/i)]);
+});
+
+test('Settle all leaves out a name that would wrap its label', async () => {
+  insertOwedSession(database, { table, playerName: 'Maximilian Featherstonehaugh' });
+  setWindow({ width: 390 });
+  await renderApp({ database });
+  await openScreen('Unpaid');
+
+  await tap(/^Maximilian/, 'radio');
+
+  expect(listControlNames(/^Settle all/)).toEqual(['Settle all · £9.20']);
 });
 
 describe('with Sam owing 33.20 and Alex 12.00', () => {

@@ -23,6 +23,9 @@ import { useFeedback } from '../shared/useFeedback';
 import { BillDetails } from './BillDetails';
 import { BillOptions } from './BillOptions';
 
+/** A longer name is the whole heading, in its own case, so that it fits one line. */
+const MAX_OVERLINE_NAME_LENGTH = 16;
+
 export interface PendingStop {
   session: RunningSession;
   tableName: string;
@@ -44,6 +47,7 @@ export function ChargeSheet(props: ChargeSheetProps): ReactElement {
   const { form, bill } = useBillForm(session, basis);
   const amountDueMinor = bill && getAmountDueMinor(bill);
   const title = `${isolateText(tableName)}\u00a0· Charge`;
+  const isNameLong = tableName.length > MAX_OVERLINE_NAME_LENGTH;
 
   function handleStopped(change: SessionChange<RunningSession>): void {
     const amount = formatMoney(getAmountDueMinor(change.after));
@@ -66,8 +70,14 @@ export function ChargeSheet(props: ChargeSheetProps): ReactElement {
 
   const header = (
     <>
-      <Text role="heading" variant="overline" color="textMuted" numberOfLines={2} className="pt-1">
-        {title}
+      <Text
+        role="heading"
+        variant={isNameLong ? 'captionStrong' : 'overline'}
+        color="textMuted"
+        numberOfLines={2}
+        className="pt-1"
+      >
+        {isNameLong ? isolateText(tableName) : title}
       </Text>
       <FittedAmount
         text={amountDueMinor === null ? '—' : formatMoney(amountDueMinor)}

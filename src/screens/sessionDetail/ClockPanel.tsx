@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useLayout } from '../../components/useLayout';
 import type { RunningSession } from '../../domain/session';
+import { useFormatter } from '../../queries/settings';
 import { LiveScoreboard } from '../shared/LiveScoreboard';
 import { TypeAndRate } from '../shared/TypeAndRate';
 import { useLiveCharge } from '../shared/useLiveCharge';
@@ -26,15 +27,20 @@ function LiveCharge({ session }: { session: RunningSession }): ReactElement {
   );
 }
 
+/** On a narrow screen, a longer rate fits beside the status only in the small size. */
+const MAX_LARGE_RATE_LENGTH = 9;
+
 export function ClockPanel({ session }: { session: RunningSession }): ReactElement {
   const { isNarrow, isWide } = useLayout();
   const isPaused = session.pausedAt !== null;
   const isTablet = !useIsShortWindow() && isWide;
+  const rate = useFormatter().formatRate(session.rateMinor);
+  const isRateLarge = !isNarrow || rate.length <= MAX_LARGE_RATE_LENGTH;
   const phoneHeight = isNarrow ? 84 : 104;
   return (
     <Felt variant="inUse" className="gap-2.5 px-5 pb-4 pt-5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <TypeAndRate type={session.tableType} rateMinor={session.rateMinor} isLarge />
+        <TypeAndRate type={session.tableType} rateMinor={session.rateMinor} isLarge={isRateLarge} />
         <Text variant="bodyStrong" color={isPaused ? 'onFelt' : 'scoreboardDigit'}>
           {isPaused ? 'Paused' : 'In Use'}
         </Text>

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { RowPanel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -9,6 +11,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useLayout } from '../../components/useLayout';
 import { formatMoney, getMinorUnitsPerMajor } from '../../domain/money';
+import type { Settings } from '../../domain/settings';
 import { currencyFormSchema } from '../../domain/settingsForm';
 import { MAX_SYMBOL_LENGTH } from '../../domain/text';
 import {
@@ -20,6 +23,7 @@ import {
 import { SaveError } from './SaveError';
 
 const EXAMPLE_AMOUNT_MAJOR = 12;
+const DECIMAL_PLACES_OPTIONS = [2, 0] as const;
 
 function SettingRow({ label, children }: { label: string; children: ReactElement }): ReactElement {
   const { isStacked } = useLayout();
@@ -27,6 +31,17 @@ function SettingRow({ label, children }: { label: string; children: ReactElement
     <View className={isStacked ? 'py-3' : 'flex-row justify-between gap-3 py-3'}>
       <Text className="py-3.5">{label}</Text>
       <View className={isStacked ? '' : 'w-[68%] max-w-64'}>{children}</View>
+    </View>
+  );
+}
+
+function LockedValue({ text }: { text: string }): ReactElement {
+  return (
+    <View className="min-h-12 flex-row items-center justify-between gap-2 rounded-button bg-background px-3.5">
+      <Text variant="large" color="textMuted" className="shrink">
+        {text}
+      </Text>
+      <Icon glyph={Lock} size={16} color="textMuted" />
     </View>
   );
 }
@@ -43,13 +58,13 @@ export function CurrencySection(): ReactElement {
     defaultValues: { currencySymbol },
   });
   const saveSymbol = form.handleSubmit((values) => symbolMutation.mutate(values));
-  const decimalSegments = ([2, 0] as const).map((places) => ({
-    value: places,
-    label: formatMoney(EXAMPLE_AMOUNT_MAJOR * getMinorUnitsPerMajor(places), {
+
+  function formatExample(places: Settings['currencyDecimalPlaces']): string {
+    return formatMoney(EXAMPLE_AMOUNT_MAJOR * getMinorUnitsPerMajor(places), {
       ...moneyFormat,
       currencyDecimalPlaces: places,
-    }),
-  }));
+    });
+  }
 
   return (
     <Section title="Currency">
@@ -62,26 +77,32 @@ export function CurrencySection(): ReactElement {
               isLabelHidden
               autoCapitalize="none"
               autoCorrect={false}
-
               lengthLimit={MAX_SYMBOL_LENGTH}
               onChangeText={() => saveSymbol()}
             />
           </FormProvider>
         </SettingRow>
         <SettingRow label="Amounts">
-          <SegmentedControl
-            label="Amounts"
-            segments={decimalSegments}
-            value={currencyDecimalPlaces}
-            onChange={(places) => decimalsMutation.mutate({ currencyDecimalPlaces: places })}
-          />
+          {hasSessions ? (
+            <LockedValue text={formatExample(currencyDecimalPlaces)} />
+          ) : (
+            <SegmentedControl
+              label="Amounts"
+              segments={DECIMAL_PLACES_OPTIONS.map((places) => ({
+                value: places,
+                label: formatExample(places),
+              }))}
+              value={currencyDecimalPlaces}
+              onChange={(places) => decimalsMutation.mutate({ currencyDecimalPlaces: places })}
+            />
+          )}
         </SettingRow>
       </RowPanel>
       <SaveError mutation={symbolMutation} />
       <SaveError mutation={decimalsMutation} />
-      {hasSessions && !decimalsMutation.isError && (
+      {hasSessions && (
         <Text variant="caption" color="textMuted">
-          Decimals cannot change once you have sessions.
+          Decimals are fixed once you have sessions.
         </Text>
       )}
     </Section>

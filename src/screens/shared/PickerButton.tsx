@@ -9,9 +9,6 @@ import { useLayout } from '../../components/useLayout';
 import { useDependencies, type DateTimePickerProps } from '../../queries/dependencies';
 import { useFormatter } from '../../queries/settings';
 
-/** On a narrow screen, a longer text needs the icon's room. */
-const MAX_NARROW_TEXT_LENGTH = 7;
-
 interface PickerButtonProps extends Pick<DateTimePickerProps, 'mode' | 'title' | 'value'> {
   /** `value`, formatted. */
   text: string;
@@ -53,7 +50,7 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
             : `min-h-[52px] grow flex-row items-center gap-2 rounded-button bg-surface py-1 ${borderClass}`
         }
       >
-        {!isInline && !(isNarrow && text.length > MAX_NARROW_TEXT_LENGTH) && (
+        {!isInline && !isNarrow && (
           <Icon glyph={mode === 'date' ? Calendar : Clock} size={18} color="textMuted" />
         )}
         <Text variant={isInline ? 'bodyMedium' : 'large'} isTabular={isInline} className="shrink">

@@ -69,6 +69,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
         <Touchable
           key={tab}
           aria-label={`${figure.label} ${figure.value}`}
+          accessibilityHint={tab === 'settled' ? 'Lists the takings' : 'Lists the owed sessions'}
           onPress={() => navigation.navigate('Main', { screen: 'Unpaid', params: { tab } })}
           className={`min-h-11 justify-center border-border ${linkClass}`}
         >

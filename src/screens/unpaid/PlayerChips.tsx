@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { ChipRow, type ChipOption } from '../../components/ChipRow';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useLayout } from '../../components/useLayout';
 import type { PlayerBalance } from '../../domain/ledger';
@@ -26,18 +27,17 @@ export function PlayerChips({ player, onSelectPlayer }: PlayerSelection): ReactE
     return null;
   }
 
-  function renderChip(item: PlayerBalance): ReactElement {
-    return (
-      <Chip
-        key={item.playerNameKey}
-        role="radio"
-        label={item.playerName}
-        value={formatMoney(item.totalMinor)}
-        isActive={item.playerNameKey === player?.playerNameKey}
-        onPress={() => onSelectPlayer(item)}
-      />
-    );
-  }
+  const options: ChipOption[] = [
+    // No balance has an empty playerNameKey.
+    { id: '', label: 'All', isActive: !player, onPress: () => onSelectPlayer(null) },
+    ...items.map((item) => ({
+      id: item.playerNameKey,
+      label: item.playerName,
+      value: formatMoney(item.totalMinor),
+      isActive: item.playerNameKey === player?.playerNameKey,
+      onPress: () => onSelectPlayer(item),
+    })),
+  ];
 
   function showMoreChips(): void {
     setWrappedCount(wrappedCount + WRAPPED_CHIP_STEP);
@@ -46,32 +46,16 @@ export function PlayerChips({ player, onSelectPlayer }: PlayerSelection): ReactE
     }
   }
 
-  const allChip = (
-    <Chip role="radio" label="All" isActive={!player} onPress={() => onSelectPlayer(null)} />
-  );
-
   // On a tablet a scrolling row would end mid-amount, far from the edge of the screen.
   if (isWide && !isShort) {
     return (
       <View role="radiogroup" aria-label="Player" className="flex-row flex-wrap gap-x-2 px-4">
-        {allChip}
-        {items.slice(0, wrappedCount).map(renderChip)}
+        {options.slice(0, wrappedCount + 1).map(({ id, ...chipProps }) => (
+          <Chip key={id} role="radio" {...chipProps} />
+        ))}
         {items.length > wrappedCount && <Chip label="More" onPress={showMoreChips} />}
       </View>
     );
   }
-  return (
-    <FlatList
-      horizontal
-      role="radiogroup"
-      aria-label="Player"
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-4"
-      data={items}
-      keyExtractor={(item) => item.playerNameKey}
-      onEndReached={loadNextPage}
-      ListHeaderComponent={allChip}
-      renderItem={({ item }) => renderChip(item)}
-    />
-  );
+  return <ChipRow label="Player" options={options} onEndReached={loadNextPage} />;
 }

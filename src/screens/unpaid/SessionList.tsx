@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { CONTENT_CLASS, SCROLL_END_CLASS } from '../../components/Screen';
+import { useScrollDividers } from '../../components/useScrollDividers';
 import type { SessionListItem } from '../../domain/ledger';
 import type { PagedList } from '../../queries/databaseHooks';
 import { SessionRow } from './SessionRow';
@@ -20,6 +21,7 @@ export function SessionList({
   onAction,
 }: SessionListProps): ReactElement {
   const { items, loadNextPage } = list;
+  const dividerProps = useScrollDividers();
 
   function renderItem({ item, index }: { item: SessionListItem; index: number }): ReactElement {
     const topClass = index === 0 ? 'rounded-t-panel border-t' : '';
@@ -37,6 +39,7 @@ export function SessionList({
 
   return (
     <FlatList
+      {...dividerProps}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}

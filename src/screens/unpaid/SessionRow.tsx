@@ -20,7 +20,7 @@ import { useStackNavigation } from '../routes';
 
 /** A longer amount leaves too little room beside the button, so it goes above it. */
 const MAX_INLINE_AMOUNT_LENGTH = 7;
-/** A longer title takes the full width, with the amount and button below it. */
+/** A longer title takes the full width and a line for each name, with the amount and button below. */
 const MAX_INLINE_TITLE_LENGTH = 30;
 
 function describeTimes(session: SessionListItem, formatter: Formatter, today: number): string {
@@ -47,6 +47,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
   const { playerName, tableName, note } = session;
   const isTitleLong = (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
   const isStacked = layout.isStacked || (isTitleLong && !layout.isWide);
+  const nameSeparator = isStacked ? '\n' : '\u00a0· ';
   const times = describeTimes(session, formatter, useToday());
   const amount = formatter.formatMoney(getAmountDueMinor(session));
   const title = [playerName, tableName].filter(Boolean).join(', ');
@@ -59,7 +60,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
       <Touchable
         aria-label={[title, times, amount, note].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
-        className={`min-h-[64px] justify-center gap-px self-stretch pt-2.5 ${isStacked ? '' : 'flex-1 pb-2.5'}`}
+        className={`min-h-[64px] gap-px self-stretch pt-3 ${isStacked ? '' : 'flex-1 pb-3'}`}
       >
         <View className="flex-row gap-1.5">
           <View className="justify-center" style={{ height: fontSizes[15].lineHeight * fontScale }}>
@@ -68,7 +69,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
           <Text variant="bodyStrong" className="shrink">
             {isolateText(playerName || tableName)}
             {playerName !== '' && (
-              <Text color="textMuted">{`\u00a0· ${isolateText(tableName)}`}</Text>
+              <Text color="textMuted">{`${nameSeparator}${isolateText(tableName)}`}</Text>
             )}
           </Text>
         </View>
@@ -85,7 +86,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
         className={
           isInline
             ? 'flex-row flex-wrap items-center justify-end gap-x-2.5 py-2'
-            : 'items-end pt-2.5'
+            : 'items-end self-start pt-2.5'
         }
       >
         <Text aria-hidden variant="largeStrong" isTabular>

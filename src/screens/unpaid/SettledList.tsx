@@ -1,8 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { View } from 'react-native';
+import { ChipRow } from '../../components/ChipRow';
 import { EmptyState, EmptyStateIcon } from '../../components/EmptyState';
 import type { IconGlyph } from '../../components/Icon';
 import {
@@ -75,24 +75,16 @@ export function SettledList({ filterName, onFilterChange }: SettledListProps): R
   const header = (
     <>
       <TotalHeader label={filter.totalLabel} total={total} />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Payment date"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4"
-      >
-        {filters.map(({ name, label, icon }) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={label}
-            icon={icon}
-            isActive={name === filter.name}
-            onPress={() => onFilterChange(name)}
-          />
-        ))}
-      </ScrollView>
+      <ChipRow
+        label="Payment date"
+        options={filters.map(({ name, label, icon }) => ({
+          id: name,
+          label,
+          icon,
+          isActive: name === filter.name,
+          onPress: () => onFilterChange(name),
+        }))}
+      />
       {filter.name === 'custom' && (
         <View className="px-4 pb-1 pt-2">
           <DayRangeField
