@@ -18,3 +18,8 @@ body {
 * {
   scrollbar-width: none;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

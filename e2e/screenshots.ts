@@ -2,7 +2,7 @@ import { test } from './fixtures';
 import { STATES } from './states';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-/** Covers a transition, a redraw of the felt and one tick of the clock. */
+/** Covers a transition and one tick of the clock. */
 const SETTLE_DELAY_MS = 1100;
 
 const VIEWPORTS = {
@@ -11,13 +11,23 @@ const VIEWPORTS = {
   tablet: { width: 1024, height: 768 },
 };
 
+/** The felts of a large floor appear one by one, so this waits until no image is being added. */
+async function waitUntilDrawn(page) {
+  const images = page.locator('img');
+  let previousCount;
+  do {
+    previousCount = await images.count();
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+  } while ((await images.count()) !== previousCount);
+}
+
 for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
   for (const { name, expectedError, enter } of STATES) {
     test.describe(() => {
       test.use({ viewport, expectedError });
       test(`${viewportName} ${name}`, async ({ app, page }) => {
         await enter(app);
-        await page.waitForTimeout(SETTLE_DELAY_MS);
+        await waitUntilDrawn(page);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${viewportName}/${name}.png` });
       });
     });

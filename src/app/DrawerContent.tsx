@@ -63,7 +63,7 @@ export function DrawerContent({ state, navigation }: DrawerContentProps): ReactE
   return (
     <View
       aria-hidden={!isOpen}
-      className="flex-1"
+      className="flex-1 overflow-hidden rounded-r-panel"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
     >
       <ScrollArea className="gap-1 p-4">

@@ -22,7 +22,7 @@ function describeError(error: Error): { icon: IconGlyph; title: string; message:
   }
   return {
     icon: DatabaseIcon,
-    title: 'Could not open your records',
+    title: 'Could not open your\u00a0records',
     message: hasErrorCode(error.cause, 'SCHEMA_TOO_NEW')
       ? getErrorMessage(error.cause)
       : 'Nothing has been deleted. Free some space or restart the device, then try again. Do not remove the app: that removes the records too.',

@@ -22,7 +22,7 @@ export function ActionTile({
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className={`grow items-center gap-1 rounded-button border px-1 py-3 ${isHighlighted ? 'border-primary bg-primaryMuted' : 'border-border bg-surface'}`}
+      className={`grow items-center gap-1 rounded-button border px-0.5 py-3 ${isHighlighted ? 'border-primary bg-primaryMuted' : 'border-border bg-surface'}`}
     >
       <Icon glyph={icon} color={isDestructive ? 'danger' : 'primary'} />
       <Text variant="captionMedium" className="text-center">

@@ -27,13 +27,13 @@ export function Dialog({ title, onDismiss, children, footer }: DialogProps): Rea
     <Overlay label={title} progress={progress} onDismiss={onDismiss}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Animated.View style={[styles.dialog, entryStyle]} onAccessibilityEscape={onDismiss}>
-          <ScrollArea className="gap-3 p-5">
+          <ScrollArea className="gap-3 px-5">
             <Text role="heading" variant="heading">
               {title}
             </Text>
             {children}
           </ScrollArea>
-          {footer && <View className="gap-3 px-5 pb-5">{footer}</View>}
+          {footer && <View className="gap-3 px-5 pt-5">{footer}</View>}
         </Animated.View>
       </View>
     </Overlay>
@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 400,
     flexShrink: 1,
+    // Outside the scroll view, so that its dividers are clear of the rounded corners.
+    paddingVertical: 20,
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
     boxShadow: shadows.overlay,

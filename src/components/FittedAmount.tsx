@@ -11,6 +11,8 @@ const LINE_HEIGHT_EM = 1.22;
 interface FittedAmountProps {
   text: string;
   fontSize: number;
+  /** Sizes `text` as if it were at least this wide, so that neighbouring figures share one size. */
+  minWidthEm?: number;
   color?: ColorName;
   isRightAligned?: boolean;
   className?: string;
@@ -18,7 +20,7 @@ interface FittedAmountProps {
 
 /** A prominent figure on one line. It follows the system text size, and shrinks to fit its view. */
 export function FittedAmount(props: FittedAmountProps): ReactElement {
-  const { text, fontSize, color, isRightAligned = false, className } = props;
+  const { text, fontSize, minWidthEm, color, isRightAligned = false, className } = props;
   const [size, onLayout] = useMeasuredSize();
   const scaledSize = Math.min(MAX_FONT_SIZE, fontSize * useWindowDimensions().fontScale);
   return (
@@ -30,7 +32,7 @@ export function FittedAmount(props: FittedAmountProps): ReactElement {
         allowFontScaling={false}
         className={isRightAligned ? 'text-right' : 'text-left'}
         style={{
-          fontSize: getFittedFontSize(text, size?.width ?? Infinity, scaledSize),
+          fontSize: getFittedFontSize(text, size?.width ?? Infinity, scaledSize, minWidthEm),
           lineHeight: Math.round(scaledSize * LINE_HEIGHT_EM),
         }}
       >

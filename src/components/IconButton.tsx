@@ -16,6 +16,8 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANTS;
   isLarge?: boolean;
   isDisabled?: boolean;
+  /** Looks disabled, but still takes taps. */
+  isDimmed?: boolean;
   isRepeatable?: boolean;
 }
 
@@ -26,6 +28,7 @@ export function IconButton({
   variant = 'plain',
   isLarge = false,
   isDisabled = false,
+  isDimmed = isDisabled,
   isRepeatable = false,
 }: IconButtonProps): ReactElement {
   const { className, color } = VARIANTS[variant];
@@ -35,7 +38,7 @@ export function IconButton({
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
-      className={`items-center justify-center rounded-full ${isLarge ? 'h-16 w-16' : 'h-11 w-11'} ${className} ${isDisabled ? 'opacity-40' : ''}`}
+      className={`items-center justify-center rounded-full ${isLarge ? 'h-16 w-16' : 'h-11 w-11'} ${className} ${isDimmed ? 'opacity-40' : ''}`}
     >
       <Icon glyph={icon} size={isLarge ? 28 : 22} color={color} />
     </Touchable>

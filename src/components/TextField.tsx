@@ -24,6 +24,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLengt
   accessory?: ReactNode;
 }
 
+/** On a phone, a longer single line needs a smaller font and the counter's width. */
+const MAX_LARGE_TEXT_LENGTH = 20;
+
 function getBorderClass(isInvalid: boolean, isFocused: boolean): string {
   if (isInvalid) {
     return 'border-2 border-danger px-[13px]';
@@ -45,11 +48,13 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { field, fieldState } = useController<Record<string, string>>({ name });
-  const { isStacked } = useLayout();
+  const { isStacked, isWide } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(normalizeNote(field.value));
   const isMultiline = inputProps.multiline === true;
   const isTooLong = length > (lengthLimit ?? Infinity);
+  const isCompact = !isMultiline && !isWide && length > MAX_LARGE_TEXT_LENGTH;
+  const hasCounter = lengthLimit !== undefined && (!isCompact || isFocused || isTooLong);
 
   function handleChangeText(text: string): void {
     field.onChange(text);
@@ -88,10 +93,10 @@ export function TextField({
           submitBehavior="blurAndSubmit"
           className={`px-0 font-inter text-text ${isMultiline ? 'min-h-[92px] pb-0 pt-3' : 'min-h-12 min-w-0 flex-1 py-3'}`}
           textAlignVertical={isMultiline ? 'top' : 'center'}
-          style={styles.input}
+          style={[styles.input, isCompact && styles.compactInput]}
           {...inputProps}
         />
-        {(suffix ?? lengthLimit) !== undefined && (
+        {(suffix !== undefined || hasCounter) && (
           <Text
             variant="caption"
             color={isTooLong ? 'danger' : 'textMuted'}
@@ -109,4 +114,5 @@ export function TextField({
 const styles = StyleSheet.create({
   // No lineHeight: it misplaces single-line text on iOS. The border is the focus indicator.
   input: { fontSize: fontSizes[17].size, outlineStyle: 'solid', outlineWidth: 0 },
+  compactInput: { fontSize: fontSizes[15].size },
 });

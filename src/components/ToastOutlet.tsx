@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../theme/layout';
 import { colors, shadows } from '../theme/tokens';
 import { Icon } from './Icon';
 import { getMonotonicTime } from './monotonicTime';
@@ -43,8 +44,8 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElem
   return (
     <View style={[styles.frame, { bottom: bottomInset + 8 }]}>
       <View
-        className={`min-h-[54px] w-full max-w-[520px] flex-row items-center gap-2.5 overflow-hidden rounded-button pl-4 ${toast.isError ? 'bg-danger' : 'bg-text'}`}
-        style={{ boxShadow: shadows.overlay }}
+        className={`min-h-[54px] w-full flex-row items-center gap-2.5 overflow-hidden rounded-button pl-4 ${toast.isError ? 'bg-danger' : 'bg-text'}`}
+        style={styles.toast}
       >
         {toast.isError && <Icon glyph={TriangleAlert} size={18} color="surface" />}
         <Text role="alert" color="surface" className="flex-1 py-3 pr-2">
@@ -72,11 +73,12 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElem
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    left: 16,
-    right: 16,
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  toast: { maxWidth: MAX_CONTENT_WIDTH - 2 * SCREEN_MARGIN, boxShadow: shadows.overlay },
   bar: {
     position: 'absolute',
     left: 0,

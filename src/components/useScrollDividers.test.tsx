@@ -5,10 +5,10 @@ import { useScrollDividers } from './useScrollDividers';
 const VIEWPORT_HEIGHT = 500;
 
 test.each([
-  [500, 0, 'background', 'background'],
-  [800, 0, 'background', 'border'],
-  [800, 150, 'border', 'border'],
-  [800, 300, 'border', 'background'],
+  [500, 0, 'transparent', 'transparent'],
+  [800, 0, 'transparent', colors.border],
+  [800, 150, colors.border, colors.border],
+  [800, 300, colors.border, 'transparent'],
 ])(
   'content of height %i at offset %i has the top colour %s and the bottom colour %s',
   async (contentHeight, offset, topColor, bottomColor) => {
@@ -21,8 +21,8 @@ test.each([
     });
 
     expect(result.current.style).toMatchObject({
-      borderTopColor: colors[topColor],
-      borderBottomColor: colors[bottomColor],
+      borderTopColor: topColor,
+      borderBottomColor: bottomColor,
     });
   },
 );

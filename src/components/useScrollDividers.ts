@@ -28,8 +28,8 @@ export function useScrollDividers(): ScrollDividerProps {
     style: {
       borderTopWidth: 1,
       borderBottomWidth: 1,
-      borderTopColor: hasContentAbove ? colors.border : colors.background,
-      borderBottomColor: hasContentBelow ? colors.border : colors.background,
+      borderTopColor: hasContentAbove ? colors.border : 'transparent',
+      borderBottomColor: hasContentBelow ? colors.border : 'transparent',
     },
   };
 }

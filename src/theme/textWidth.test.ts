@@ -9,3 +9,7 @@ test.each([
 ])('%s in %d points gets font size %i of at most 40', (text, availableWidth, expected) => {
   expect(getFittedFontSize(text, availableWidth, 40)).toBe(expected);
 });
+
+test('a text narrower than minWidthEm gets the font size for minWidthEm', () => {
+  expect(getFittedFontSize('£9.20', 100, 40, 5)).toBe(20);
+});

@@ -14,11 +14,16 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return [...text].reduce((width, character) => width + getCharacterWidth(character), 0) * fontSize;
 }
 
-/** The largest font size, up to maxFontSize, at which `text` fits availableWidth on one line. */
+/**
+ * The largest font size, up to maxFontSize, at which `text` fits availableWidth on one line.
+ * The text counts as at least minWidthEm wide.
+ */
 export function getFittedFontSize(
   text: string,
   availableWidth: number,
   maxFontSize: number,
+  minWidthEm = 0,
 ): number {
-  return Math.min(maxFontSize, Math.floor(availableWidth / estimateTextWidth(text, 1)));
+  const widthEm = Math.max(minWidthEm, estimateTextWidth(text, 1));
+  return Math.min(maxFontSize, Math.floor(availableWidth / widthEm));
 }

@@ -9,6 +9,7 @@ import {
   getCard,
   getChargeSheet,
   getControl,
+  getDetailRow,
   getField,
   openSessionDetail,
   pickDateTime,
@@ -39,6 +40,10 @@ describe('paused at 19:30, now 19:45', () => {
     await tap('Paid now');
 
     expect(getControl('Taken today £12.00')).toBeOnTheScreen();
+  });
+
+  test('Session Detail says when the pause began', () => {
+    expect(getDetailRow('Paused since')).toHaveTextContent('Paused since19:30');
   });
 
   test('the pause survives a restart', async () => {

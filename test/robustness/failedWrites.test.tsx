@@ -93,23 +93,23 @@ describe('Settings', () => {
     expect(getField('Symbol')).toHaveDisplayValue('Rs');
   });
 
-  test('Try again saves the currency symbol', async () => {
+  test('"Save this change" saves the currency symbol', async () => {
     const endFailures = failCommits();
     await fillField('Symbol', 'Rs');
 
     endFailures();
-    await tap('Try again');
+    await tap('Save this change');
 
     expect(selectFirstColumn(database, 'SELECT currencySymbol FROM settings')).toEqual(['Rs']);
   });
 
-  test('Try again saves the picked opening time', async () => {
+  test('"Save this change" saves the picked opening time', async () => {
     await tap('Open on Monday', 'switch');
     const endFailures = failCommits();
     await pickDateTime('Monday opens', '2027-01-09 10:30');
 
     endFailures();
-    await tap('Try again');
+    await tap('Save this change');
 
     expect(screen.getByRole('button', { name: 'Monday opens 10:30' })).toBeOnTheScreen();
   });

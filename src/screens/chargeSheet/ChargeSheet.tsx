@@ -10,6 +10,7 @@ import { FittedAmount } from '../../components/FittedAmount';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useLayout } from '../../components/useLayout';
 import { getStopBasis, isBillAdjusted } from '../../domain/bill';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { RunningSession, SessionChange } from '../../domain/session';
@@ -23,7 +24,7 @@ import { useFeedback } from '../shared/useFeedback';
 import { BillDetails } from './BillDetails';
 import { BillOptions } from './BillOptions';
 
-/** A longer name is the whole heading, in its own case, so that it fits one line. */
+/** On a phone, a longer name is the whole heading, in its own case, so that it fits one line. */
 const MAX_OVERLINE_NAME_LENGTH = 16;
 
 export interface PendingStop {
@@ -47,7 +48,7 @@ export function ChargeSheet(props: ChargeSheetProps): ReactElement {
   const { form, bill } = useBillForm(session, basis);
   const amountDueMinor = bill && getAmountDueMinor(bill);
   const title = `${isolateText(tableName)}\u00a0· Charge`;
-  const isNameLong = tableName.length > MAX_OVERLINE_NAME_LENGTH;
+  const isNameLong = !useLayout().isWide && tableName.length > MAX_OVERLINE_NAME_LENGTH;
 
   function handleStopped(change: SessionChange<RunningSession>): void {
     const amount = formatMoney(getAmountDueMinor(change.after));

@@ -41,7 +41,7 @@ export function EditSessionForm({ session }: { session: FinishedSession }): Reac
           </Field>
 
           <View className={isNarrow ? 'gap-3' : 'flex-row gap-2.5'}>
-            <View className={isNarrow ? '' : 'w-[28%]'}>
+            <View className={isNarrow ? '' : 'w-[22%]'}>
               <TextField name="frames" label="Frames" inputMode="numeric" />
             </View>
             <View className={isNarrow ? '' : 'flex-1'}>

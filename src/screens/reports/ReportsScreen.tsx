@@ -1,4 +1,6 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactElement } from 'react';
+import { EmptyState, EmptyStateIcon } from '../../components/EmptyState';
 import { CONTENT_CLASS, Screen, SCROLL_END_CLASS } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
@@ -36,7 +38,15 @@ export function ReportsScreen(): ReactElement {
         {choice === 'custom' && (
           <DayRangeField range={range} error={rangeError} onChange={setCustomRange} />
         )}
-        {!rangeError && <ReportContent range={range} />}
+        {rangeError ? (
+          <EmptyState
+            picture={<EmptyStateIcon glyph={CalendarRange} />}
+            title="Check the dates."
+            message={`A report covers 1 to ${MAX_REPORT_DAYS} days.`}
+          />
+        ) : (
+          <ReportContent range={range} />
+        )}
       </ScrollArea>
     </Screen>
   );

@@ -10,9 +10,11 @@ import { useFormatter } from '../../queries/settings';
 import { useToday } from '../../queries/useCurrentTime';
 import { estimateTextWidth } from '../../theme/textWidth';
 import { fontSizes } from '../../theme/tokens';
-import { createValueAxis, getDayIndex } from './chartGeometry';
+import { createValueAxis, getDayCenterX, getDayIndex } from './chartGeometry';
+import { ChartTooltip } from './ChartTooltip';
 import { PLOT_HEIGHT, RevenuePlot } from './RevenuePlot';
 
+const AXIS_PADDING = 8;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function getHighestDayIndex(days: ReportDay[]): number {
@@ -38,9 +40,12 @@ export function RevenueChart({ days }: { days: ReportDay[] }): ReactElement {
     y,
     text: formatAxisAmount(amountMinor, moneyFormat),
   }));
-  const axisWidth = Math.max(
-    ...tickLabels.map(({ text }) => estimateTextWidth(text, fontSizes[12].size * fontScale)),
-  );
+  const axisWidth =
+    AXIS_PADDING +
+    Math.max(
+      ...tickLabels.map(({ text }) => estimateTextWidth(text, fontSizes[12].size * fontScale)),
+    );
+  const plotWidth = plotSize?.width ?? 0;
 
   function selectIndex(index: number): void {
     setTouchedDay((days[index] ?? selected)?.day);
@@ -54,24 +59,19 @@ export function RevenueChart({ days }: { days: ReportDay[] }): ReactElement {
 
   return (
     <View className="gap-3">
-      {/* The spacers divide the free width so that the tooltip follows the bar and stays inside. */}
-      <View aria-hidden className="flex-row">
-        <View style={{ flexGrow: selectedIndex + 0.5, flexBasis: axisWidth, flexShrink: 100 }} />
-        <View className="shrink rounded-lg bg-text px-2.5 py-1">
-          <Text variant="smallStrong" color="surface">
-            {selectionText}
-          </Text>
-        </View>
-        <View style={{ flexGrow: days.length - selectedIndex - 0.5 }} />
-      </View>
-      <View className="flex-row gap-1.5">
-        <View aria-hidden style={{ width: axisWidth + 2 }}>
+      <ChartTooltip
+        text={selectionText}
+        anchorX={axisWidth + getDayCenterX(selectedIndex, days.length, plotWidth)}
+        chartWidth={axisWidth + plotWidth}
+      />
+      <View className="flex-row">
+        <View aria-hidden style={{ width: axisWidth }}>
           {tickLabels.map(({ y, text }) => (
             <Text
               key={text}
               variant="small"
               color="textMuted"
-              className="absolute right-0"
+              className="absolute right-1.5"
               style={{ top: y - (fontSizes[12].lineHeight * fontScale) / 2 }}
             >
               {text}

@@ -4,12 +4,28 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { ReportDay } from '../../domain/report';
 import { colors } from '../../theme/tokens';
-import { getBars, getBarsPath, getDayLabels, type ValueAxis } from './chartGeometry';
+import { getBars, getBarsPath, getDayLabels, type Bar, type ValueAxis } from './chartGeometry';
 
 export const PLOT_HEIGHT = 140;
-/** A selected bar that is thinner or lower than this also gets a vertical line. */
+/** A selected bar that is thinner or lower than this also gets a BarMarker. */
 const MIN_VISIBLE_BAR_SIZE = 4;
 const LABEL_WIDTH = 60;
+const MARKER_DIAMETER = 12;
+
+/** A dot on top of `bar`. It is a view, because the canvas would clip it at the edges. */
+function BarMarker({ bar }: { bar: Bar }): ReactElement {
+  return (
+    <View
+      className="absolute rounded-full border-2 border-surface bg-accent"
+      style={{
+        left: bar.x + (bar.width - MARKER_DIAMETER) / 2,
+        top: bar.y - MARKER_DIAMETER / 2,
+        width: MARKER_DIAMETER,
+        height: MARKER_DIAMETER,
+      }}
+    />
+  );
+}
 
 interface RevenuePlotProps {
   days: ReportDay[];
@@ -23,7 +39,7 @@ export function RevenuePlot({ days, axis, width, selectedIndex }: RevenuePlotPro
   const { fontScale } = useWindowDimensions();
   const bars = useMemo(() => getBars(days, axis, width), [days, axis, width]);
   const barsPath = useMemo(() => getBarsPath(bars), [bars]);
-  const selectedBar = bars[selectedIndex];
+  const selectedBar = days.length > 1 ? bars[selectedIndex] : undefined;
   const labelWidth = LABEL_WIDTH * fontScale;
   return (
     <View aria-hidden style={styles.plot}>
@@ -39,21 +55,11 @@ export function RevenuePlot({ days, axis, width, selectedIndex }: RevenuePlotPro
           />
         ))}
         <Path path={barsPath} color={colors.chartSnooker} />
-        {selectedBar && days.length > 1 && (
-          <>
-            {Math.min(selectedBar.width, selectedBar.height) < MIN_VISIBLE_BAR_SIZE && (
-              <Rect
-                x={selectedBar.x + selectedBar.width / 2 - 0.75}
-                y={0}
-                width={1.5}
-                height={PLOT_HEIGHT}
-                color={colors.accent}
-              />
-            )}
-            <Path path={getBarsPath([selectedBar])} color={colors.accent} />
-          </>
-        )}
+        {selectedBar && <Path path={getBarsPath([selectedBar])} color={colors.accent} />}
       </Canvas>
+      {selectedBar && Math.min(selectedBar.width, selectedBar.height) < MIN_VISIBLE_BAR_SIZE && (
+        <BarMarker bar={selectedBar} />
+      )}
       {getDayLabels(days, width, fontScale).map(({ index, text, centerX }) => (
         <Text
           key={index}

@@ -1,6 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { formatDay, parseDay } from '../../domain/dayRange';
-import { createValueAxis, getBars, getBarsPath, getDayIndex, getDayLabels } from './chartGeometry';
+import {
+  createValueAxis,
+  getBars,
+  getBarsPath,
+  getDayIndex,
+  getDayLabels,
+  getTooltipLeft,
+} from './chartGeometry';
 
 const PLOT_WIDTH = 280;
 const PLOT_HEIGHT = 120;
@@ -84,4 +91,12 @@ test.each([
 
 test('large text thins the labels', () => {
   expect(listLabels(7, 2)).toEqual(['Mon', 'Wed', 'Fri']);
+});
+
+test.each([
+  [150, 100],
+  [20, 0],
+  [290, 200],
+])('a tooltip of width 100 for x=%i in a chart of width 300 starts at %i', (anchorX, expected) => {
+  expect(getTooltipLeft(anchorX, 100, 300)).toBe(expected);
 });

@@ -73,6 +73,15 @@ export function getDayIndex(x: number, dayCount: number, plotWidth: number): num
   return scaleQuantize([0, plotWidth], [...Array(dayCount).keys()])(x);
 }
 
+export function getDayCenterX(index: number, dayCount: number, plotWidth: number): number {
+  return ((index + 0.5) * plotWidth) / dayCount;
+}
+
+/** Centres the tooltip on anchorX, as far as the edges of the chart allow. */
+export function getTooltipLeft(anchorX: number, tooltipWidth: number, chartWidth: number): number {
+  return Math.max(0, Math.min(anchorX - tooltipWidth / 2, chartWidth - tooltipWidth));
+}
+
 /** Weekdays for up to a week, dates for up to a quarter, months beyond; thinned to fit. */
 export function getDayLabels(days: ReportDay[], plotWidth: number, fontScale: number): DayLabel[] {
   const isMonthly = days.length > 92;
@@ -89,6 +98,6 @@ export function getDayLabels(days: ReportDay[], plotWidth: number, fontScale: nu
     .map(({ day, index }) => ({
       index,
       text: format(parseDay(day), pattern),
-      centerX: ((index + 0.5) * plotWidth) / days.length,
+      centerX: getDayCenterX(index, days.length, plotWidth),
     }));
 }

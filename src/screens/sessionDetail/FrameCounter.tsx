@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { useChangeAnnouncement } from '../../components/useChangeAnnouncement';
-import type { RunningSession } from '../../domain/session';
+import { MAX_FRAMES, type RunningSession } from '../../domain/session';
 import { useAddFramesMutation } from '../../queries/runningSessions';
 import { useFormatter } from '../../queries/settings';
 import { useFeedback } from '../shared/useFeedback';
@@ -27,6 +27,7 @@ export function FrameCounter({ session }: { session: RunningSession }): ReactEle
         variant="tonal"
         isLarge
         isRepeatable
+        isDimmed={session.frames === 0}
         onPress={() => addFrames(-1)}
       />
       <View accessible role="status" aria-label={frames} className="shrink items-center">
@@ -43,6 +44,7 @@ export function FrameCounter({ session }: { session: RunningSession }): ReactEle
         variant="filled"
         isLarge
         isRepeatable
+        isDimmed={session.frames === MAX_FRAMES}
         onPress={() => addFrames(1)}
       />
     </Panel>

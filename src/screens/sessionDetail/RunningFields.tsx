@@ -25,8 +25,14 @@ export function RunningFields({ session }: { session: RunningSession }): ReactEl
           value={formatTimestamp(session.startedAt, today)}
           onPress={() => setSheet('start')}
         />
+        {session.pausedAt !== null && (
+          <DetailRow label="Paused since" value={formatTimestamp(session.pausedAt, today)} />
+        )}
         {session.pausedMs > 0 && (
-          <DetailRow label="Paused" value={formatDuration(session.pausedMs)} />
+          <DetailRow
+            label={session.pausedAt === null ? 'Paused' : 'Paused earlier'}
+            value={formatDuration(session.pausedMs)}
+          />
         )}
         <DetailRow
           label="Player"

@@ -6,15 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionTile } from '../../components/ActionTile';
 import { Columns } from '../../components/Columns';
-import { useLayout } from '../../components/useLayout';
 import type { RunningSession } from '../../domain/session';
 import { useSetPausedMutation } from '../../queries/runningSessions';
 import { useFeedback } from '../shared/useFeedback';
 import { CancelSessionDialog } from './CancelSessionDialog';
 import { MoveSheet } from './MoveSheet';
-
-/** Keeps "Cancel session" on one line on a narrow screen. */
-const NARROW_TILE_WEIGHTS = [1, 1.15, 1.5];
 
 interface SessionActionsProps {
   session: RunningSession;
@@ -23,14 +19,13 @@ interface SessionActionsProps {
 
 export function SessionActions({ session, tableName }: SessionActionsProps): ReactElement {
   const { getSilentWriteCallbacks } = useFeedback();
-  const { isNarrow } = useLayout();
   const pauseMutation = useSetPausedMutation(session.id);
   const [overlay, setOverlay] = useState<'move' | 'cancel' | null>(null);
   const overlayProps = { session, onClose: () => setOverlay(null) };
   const isPaused = session.pausedAt !== null;
   return (
     <View>
-      <Columns weights={isNarrow ? NARROW_TILE_WEIGHTS : undefined}>
+      <Columns>
         <ActionTile
           label={isPaused ? 'Resume' : 'Pause'}
           icon={isPaused ? Play : Pause}

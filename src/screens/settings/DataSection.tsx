@@ -17,8 +17,8 @@ export function DataSection({ onDeleted }: { onDeleted: () => void }): ReactElem
         <View className="flex-row items-center gap-3 py-3.5">
           <Icon glyph={Lock} color="textMuted" />
           <Text variant="caption" color="textMuted" className="flex-1">
-            Your records are kept only on this device. They are never sent anywhere, backed up or
-            moved to a new phone. Removing the app removes them.
+            Your records are kept only on this device. They are never sent, backed up or moved to a
+            new one. Removing the app removes them.
           </Text>
         </View>
         <Touchable

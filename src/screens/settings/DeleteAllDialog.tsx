@@ -4,6 +4,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { isDeleteConfirmation } from '../../domain/settingsForm';
+import { preventLineBreaks } from '../../domain/text';
 import {
   useDataSummaryQuery,
   useDeleteAllDataMutation,
@@ -21,11 +22,14 @@ export function DeleteAllDialog({ onDeleted, onClose }: DeleteAllDialogProps): R
   const mutation = useDeleteAllDataMutation();
   const form = useForm({ defaultValues: { confirmation: '' } });
   const confirmation = useWatch({ control: form.control, name: 'confirmation' });
-  const running = runningCount > 0 ? ` (${runningCount} still running)` : '';
+  const tables = preventLineBreaks(formatCount(tableCount, 'table'));
+  const sessions = preventLineBreaks(formatCount(sessionCount, 'session'));
+  const running =
+    runningCount > 0 ? ` ${preventLineBreaks(`(${runningCount} still running)`)}` : '';
 
   const message = (
     <>
-      {`This removes ${formatCount(tableCount, 'table')}, ${formatCount(sessionCount, 'session')}${running} and your settings`}
+      {`This removes ${tables}, ${sessions}${running} and your settings`}
       {owedMinor > 0 && (
         <>
           , including{' '}

@@ -3,6 +3,7 @@ import { Field } from '../../components/Field';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useLayout } from '../../components/useLayout';
 import { calculateCharge } from '../../domain/charge';
 import { ROUNDING_OPTIONS } from '../../domain/settings';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
@@ -12,13 +13,13 @@ import { SaveError } from './SaveError';
 
 const EXAMPLE_PLAYED_MS = 45 * MINUTE_MS + 10 * SECOND_MS;
 
-const ROUNDING_SEGMENTS = ROUNDING_OPTIONS.map((minutes) => ({
-  value: minutes,
-  label: minutes === 1 ? 'Exact minute' : `Next ${minutes} min`,
-}));
+const LABELS = { 1: 'Exact minute', 5: 'Next 5 min', 15: 'Next 15 min' };
+const SHORT_LABELS = { 1: 'Exact', 5: '5 min', 15: '15 min' };
 
 export function RoundingSection(): ReactElement {
   const { roundingMinutes } = useSettings();
+  const { isNarrow, isStacked } = useLayout();
+  const labels = isNarrow && !isStacked ? SHORT_LABELS : LABELS;
   const mutation = useUpdateSettingsMutation();
   const { billedMinutes } = calculateCharge({
     playedMs: EXAMPLE_PLAYED_MS,
@@ -27,11 +28,14 @@ export function RoundingSection(): ReactElement {
   });
   return (
     <Section title="Billing rounding">
-      <Panel className="p-3">
+      <Panel className="px-4 py-3">
         <Field hint={`${formatDuration(EXAMPLE_PLAYED_MS)} is billed as ${billedMinutes} min.`}>
           <SegmentedControl
             label="Billing rounding"
-            segments={ROUNDING_SEGMENTS}
+            segments={ROUNDING_OPTIONS.map((minutes) => ({
+              value: minutes,
+              label: labels[minutes],
+            }))}
             value={roundingMinutes}
             onChange={(minutes) => mutation.mutate({ roundingMinutes: minutes })}
           />

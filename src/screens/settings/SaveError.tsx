@@ -14,7 +14,10 @@ export function SaveError({
   if (!mutation.isError) {
     return null;
   }
-  const retryAction = { label: 'Try again', onPress: () => mutation.mutate(mutation.variables) };
+  const retryAction = {
+    label: 'Save this change',
+    onPress: () => mutation.mutate(mutation.variables),
+  };
   return (
     <Reveal>
       <ErrorBanner

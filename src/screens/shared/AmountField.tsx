@@ -8,7 +8,6 @@ export function AmountField(props: TextFieldProps): ReactElement {
     <TextField
       prefix={currencySymbol}
       inputMode={currencyDecimalPlaces === 0 ? 'numeric' : 'decimal'}
-
       {...props}
     />
   );

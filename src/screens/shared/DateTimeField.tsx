@@ -15,6 +15,9 @@ const LABELS = {
   endedAt: { field: 'Ended', date: 'End date', time: 'End time' },
 } as const;
 
+/** A date is longer than a time. */
+const COLUMN_WEIGHTS = [1.2, 1];
+
 interface DateTimeFieldProps {
   name: keyof typeof LABELS;
   hint?: string;
@@ -29,7 +32,7 @@ export function DateTimeField({ name, hint }: DateTimeFieldProps): ReactElement 
   const sharedProps = { value: new Date(field.value), isInvalid: fieldState.invalid };
   return (
     <Field label={labels.field} hint={hint} error={fieldState.error?.message}>
-      <Columns>
+      <Columns weights={COLUMN_WEIGHTS}>
         <PickerButton
           {...sharedProps}
           mode="date"

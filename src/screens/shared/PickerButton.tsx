@@ -18,6 +18,14 @@ interface PickerButtonProps extends Pick<DateTimePickerProps, 'mode' | 'title' |
   isInvalid?: boolean;
 }
 
+/** The padding makes up for the wider border, so that the text does not move. */
+function getBorderClass(isInvalid: boolean, isNarrow: boolean): string {
+  if (isInvalid) {
+    return `border-2 border-danger ${isNarrow ? 'px-[9px]' : 'px-[13px]'}`;
+  }
+  return `border border-inputBorder ${isNarrow ? 'px-2.5' : 'px-3.5'}`;
+}
+
 /** Shows a date or time, and opens the platform's picker for it. */
 export function PickerButton(props: PickerButtonProps): ReactElement {
   const { mode, title, value, text, onChange, isInline = false, isInvalid = false } = props;
@@ -25,9 +33,8 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
   const { uses24HourClock } = useFormatter();
   const { isNarrow } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
-  const borderClass = isInvalid
-    ? 'border-2 border-danger px-[11px]'
-    : 'border border-inputBorder px-3';
+  const fieldVariant = isNarrow ? 'body' : 'large';
+  const borderClass = getBorderClass(isInvalid, isNarrow);
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -47,13 +54,21 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
         className={
           isInline
             ? 'min-h-11 justify-center rounded-xl bg-surfaceMuted px-2.5'
-            : `min-h-[52px] grow flex-row items-center gap-2 rounded-button bg-surface py-1 ${borderClass}`
+            : `min-h-[52px] grow flex-row items-center gap-1.5 rounded-button bg-surface py-1 ${borderClass}`
         }
       >
-        {!isInline && !isNarrow && (
-          <Icon glyph={mode === 'date' ? Calendar : Clock} size={18} color="textMuted" />
+        {!isInline && (
+          <Icon
+            glyph={mode === 'date' ? Calendar : Clock}
+            size={isNarrow ? 16 : 18}
+            color="textMuted"
+          />
         )}
-        <Text variant={isInline ? 'bodyMedium' : 'large'} isTabular={isInline} className="shrink">
+        <Text
+          variant={isInline ? 'bodyMedium' : fieldVariant}
+          isTabular={isInline}
+          className="shrink"
+        >
           {text}
         </Text>
       </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
@@ -36,6 +36,8 @@ export function TimesFields({ hasPause }: { hasPause: boolean }): ReactElement {
 
 export function AdjustmentFields({ autoFocus }: { autoFocus?: boolean }): ReactElement {
   const { field } = useController<BillFormValues, 'adjustmentKind'>({ name: 'adjustmentKind' });
+  const amount = useWatch<BillFormValues, 'adjustmentAmount'>({ name: 'adjustmentAmount' });
+  const suffix = field.value === 'discount' ? 'off' : 'more';
   return (
     <View className="gap-2">
       <SegmentedControl
@@ -50,7 +52,7 @@ export function AdjustmentFields({ autoFocus }: { autoFocus?: boolean }): ReactE
         placeholder="Amount"
         autoFocus={autoFocus}
         isLabelHidden
-        suffix={field.value === 'discount' ? 'off' : 'more'}
+        suffix={amount === '' ? undefined : suffix}
       />
     </View>
   );

@@ -10,7 +10,8 @@ const WARNINGS = {
   },
   longRunning: {
     message: 'Still playing?',
-    detail: 'Started over 6 hours ago. If play is over, tap Stop and correct the end time.',
+    detail:
+      'It began 6 or more hours ago. If play has finished, tap Stop and correct the end time.',
   },
 } as const;
 

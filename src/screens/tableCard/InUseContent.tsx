@@ -73,7 +73,7 @@ export function InUseContent(props: InUseContentProps): ReactElement {
         </View>
         {warning && (
           <View className="rounded-md bg-warningMuted py-0.5">
-            <Text variant="small" color="warning" className="text-center">
+            <Text variant="small" color="warning" className="text-center tracking-[-0.3px]">
               {warning}
             </Text>
           </View>

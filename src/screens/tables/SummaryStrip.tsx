@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { FittedAmount } from '../../components/FittedAmount';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
@@ -10,8 +10,12 @@ import { useOwedTotalQuery, usePaidTotalQuery } from '../../queries/sessions';
 import { useFormatter } from '../../queries/settings';
 import { useCashUpPeriod } from '../../queries/useCashUpPeriod';
 import { useToday } from '../../queries/useCurrentTime';
+import { estimateTextWidth } from '../../theme/textWidth';
 import type { ColorName } from '../../theme/tokens';
 import { useStackNavigation, type UnpaidTab } from '../routes';
+
+/** The width of a label's character, relative to the font size of the value under it. */
+const LABEL_CHARACTER_EM = 0.42;
 
 interface FigureProps {
   label: string;
@@ -19,14 +23,30 @@ interface FigureProps {
   color?: ColorName;
 }
 
-function Figure({ label, value, color }: FigureProps): ReactElement {
+function getFigureWidthEm({ label, value }: FigureProps): number {
+  return Math.max(label.length * LABEL_CHARACTER_EM, estimateTextWidth(value, 1));
+}
+
+/** Columns are as wide as their figures need, so all three values shrink to the same font size. */
+function getColumnStyle(figure: FigureProps): ViewStyle {
+  return { flexBasis: 0, flexGrow: getFigureWidthEm(figure) };
+}
+
+function Figure(figure: FigureProps): ReactElement {
+  const { label, value, color } = figure;
   const { isNarrow } = useLayout();
   return (
     <>
       <Text variant={isNarrow ? 'small' : 'caption'} color="textMuted">
         {label}
       </Text>
-      <FittedAmount text={value} fontSize={17} color={color} className="self-stretch" />
+      <FittedAmount
+        text={value}
+        fontSize={17}
+        minWidthEm={getFigureWidthEm(figure)}
+        color={color}
+        className="self-stretch"
+      />
     </>
   );
 }
@@ -44,6 +64,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
   const period = useCashUpPeriod() ?? { interval: getDayInterval(today), label: 'Taken today' };
   const takenMinor = usePaidTotalQuery(period.interval).totalMinor;
   const owedMinor = useOwedTotalQuery().totalMinor;
+  const inUse = { label: 'In use', value: `${inUseCount} of ${tableCount}` };
   const links: (FigureProps & { tab: UnpaidTab })[] = [
     { tab: 'settled', label: period.label, value: formatMoney(takenMinor) },
     {
@@ -53,17 +74,16 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
       color: owedMinor > 0 ? 'danger' : 'text',
     },
   ];
-  const linkClass = isStacked
-    ? 'mx-3.5 border-t py-2'
-    : 'my-1.5 shrink grow basis-0 border-l pl-2.5 pr-0.5';
+  const linkClass = isStacked ? 'mx-3.5 border-t py-2' : 'my-1.5 border-l pl-2.5 pr-1';
 
   return (
-    <Panel className={isStacked ? '' : 'flex-row'}>
+    <Panel className={isStacked ? '' : 'flex-row pr-1.5'}>
       <View
         accessible
-        className={`justify-center py-1.5 pl-3.5 ${isStacked ? '' : 'w-[24%] pr-1'}`}
+        className="justify-center py-1.5 pl-3.5 pr-1"
+        style={!isStacked && getColumnStyle(inUse)}
       >
-        <Figure label="In use" value={`${inUseCount} of ${tableCount}`} />
+        <Figure {...inUse} />
       </View>
       {links.map(({ tab, ...figure }) => (
         <Touchable
@@ -72,6 +92,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
           accessibilityHint={tab === 'settled' ? 'Lists the takings' : 'Lists the owed sessions'}
           onPress={() => navigation.navigate('Main', { screen: 'Unpaid', params: { tab } })}
           className={`min-h-11 justify-center border-border ${linkClass}`}
+          style={!isStacked && getColumnStyle(figure)}
         >
           <Figure {...figure} />
         </Touchable>

@@ -10,7 +10,7 @@ import type { SessionListItem } from '../../domain/ledger';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { Formatter } from '../../domain/formatter';
 import { getPlayedMs } from '../../domain/sessionClock';
-import { isolateText } from '../../domain/text';
+import { isolateText, preventLineBreaks } from '../../domain/text';
 import { MINUTE_MS } from '../../domain/time';
 import { formatDate, formatDuration, formatRelativeDate } from '../../domain/timeFormat';
 import { useFormatter } from '../../queries/settings';
@@ -26,7 +26,7 @@ const MAX_INLINE_TITLE_LENGTH = 30;
 function describeTimes(session: SessionListItem, formatter: Formatter, today: number): string {
   const { startedAt, paidAt } = session;
   const playedMinutes = Math.max(1, Math.ceil(getPlayedMs(session) / MINUTE_MS));
-  const duration = formatDuration(playedMinutes * MINUTE_MS).replaceAll(' ', '\u00a0');
+  const duration = preventLineBreaks(formatDuration(playedMinutes * MINUTE_MS));
   if (paidAt === null) {
     return `${formatRelativeDate(startedAt, today)} ${formatter.formatTime(startedAt)} · ${duration}`;
   }
@@ -47,7 +47,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
   const { playerName, tableName, note } = session;
   const isTitleLong = (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
   const isStacked = layout.isStacked || (isTitleLong && !layout.isWide);
-  const nameSeparator = isStacked ? '\n' : '\u00a0· ';
+  const hasTableLine = playerName !== '' && (isStacked || isTitleLong);
   const times = describeTimes(session, formatter, useToday());
   const amount = formatter.formatMoney(getAmountDueMinor(session));
   const title = [playerName, tableName].filter(Boolean).join(', ');
@@ -68,11 +68,12 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
           </View>
           <Text variant="bodyStrong" className="shrink">
             {isolateText(playerName || tableName)}
-            {playerName !== '' && (
-              <Text color="textMuted">{`${nameSeparator}${isolateText(tableName)}`}</Text>
+            {playerName !== '' && !hasTableLine && (
+              <Text color="textMuted">{` · ${isolateText(tableName)}`}</Text>
             )}
           </Text>
         </View>
+        {hasTableLine && <Text color="textMuted">{isolateText(tableName)}</Text>}
         <Text variant="caption" color="textMuted">
           {times}
         </Text>
@@ -86,7 +87,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
         className={
           isInline
             ? 'flex-row flex-wrap items-center justify-end gap-x-2.5 py-2'
-            : 'items-end self-start pt-2.5'
+            : 'items-end self-start pt-[11px]'
         }
       >
         <Text aria-hidden variant="largeStrong" isTabular>
@@ -106,7 +107,7 @@ export function SessionRow({ session, onAction }: SessionRowProps): ReactElement
             aria-label="Mark unpaid"
             accessibilityHint={title}
             onPress={onAction}
-            className={`min-h-11 justify-center ${isInline ? '' : '-mt-1.5'}`}
+            className={`min-h-11 justify-center ${isInline ? '' : '-mt-3'}`}
           >
             <Text variant="captionStrong" color="primary">
               Mark unpaid
