@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { KeyboardArea } from './KeyboardArea';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
+import { useLayout } from './useLayout';
 
 /** Centres content in a column of MAX_CONTENT_WIDTH, inside the screen margin. */
 export const CONTENT_CLASS = 'w-full max-w-content self-center px-4';
@@ -37,6 +38,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const { isStacked, isWide } = useLayout();
+  const isTitleLong = !isWide && title.length > MAX_LARGE_TITLE_LENGTH;
+  const longTitleVariant = isStacked ? 'tableNameSmall' : 'heading';
 
   function navigate(): void {
     Keyboard.dismiss();
@@ -57,7 +61,7 @@ export function Screen(props: ScreenProps): ReactElement {
           <IconButton {...NAVIGATION_BUTTONS[navigationButton]} onPress={navigate} />
           <Text
             role="heading"
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={isTitleLong ? longTitleVariant : 'title'}
             numberOfLines={3}
             className="flex-1 pl-1"
           >

@@ -22,7 +22,7 @@ export function ChargePreview({ session, bill }: ChargePreviewProps): ReactEleme
     bill && formatCalculation(bill),
     bill && bill.adjustmentMinor < 0 && `${formatMoney(-bill.adjustmentMinor)} off`,
     bill && bill.adjustmentMinor > 0 && `${formatMoney(bill.adjustmentMinor)} extra`,
-    isChanged && `was ${formatMoney(oldMinor)}`,
+    isChanged && `was\u00a0${formatMoney(oldMinor)}`,
   ];
   return (
     <Panel className="px-4 py-3">

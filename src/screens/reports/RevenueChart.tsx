@@ -15,6 +15,8 @@ import { ChartTooltip } from './ChartTooltip';
 import { PLOT_HEIGHT, RevenuePlot } from './RevenuePlot';
 
 const AXIS_PADDING = 8;
+/** Clears the top label of the value axis, which reaches above the plot. */
+const TOOLTIP_GAP = 12;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function getHighestDayIndex(days: ReportDay[]): number {
@@ -58,7 +60,7 @@ export function RevenueChart({ days }: { days: ReportDay[] }): ReactElement {
   }
 
   return (
-    <View className="gap-3">
+    <View style={{ gap: TOOLTIP_GAP * fontScale }}>
       <ChartTooltip
         text={selectionText}
         anchorX={axisWidth + getDayCenterX(selectedIndex, days.length, plotWidth)}

@@ -1,13 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { CONTENT_CLASS, Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
-import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { RunningSession } from '../../domain/session';
 import { isolateText } from '../../domain/text';
 import { useTableQuery } from '../../queries/tables';
@@ -23,8 +21,6 @@ export function RunningDetail({ session }: { session: RunningSession }): ReactEl
   const navigation = useStackNavigation();
   const table = useTableQuery(session.tableId);
   const warning = useSessionWarning(session);
-  // A short window puts the actions first, so that Pause is in view without scrolling.
-  const orderClass = useIsShortWindow() ? 'flex-col-reverse' : 'flex-col';
   const { chargeSheet, openChargeSheet } = useChargeSheet(() =>
     navigation.dispatch(getShowDrawerScreenAction('Tables')),
   );
@@ -53,10 +49,9 @@ export function RunningDetail({ session }: { session: RunningSession }): ReactEl
         {warning && <Banner tone="warning" {...warning} />}
         <ClockPanel session={session} />
         <FrameCounter session={session} />
-        <View className={`gap-3 ${orderClass}`}>
-          <RunningFields session={session} />
-          <SessionActions session={session} tableName={table.name} />
-        </View>
+        {/* The actions come first, so that the rows that a pause adds do not move Resume. */}
+        <SessionActions session={session} tableName={table.name} />
+        <RunningFields session={session} />
       </ScrollArea>
       {chargeSheet}
     </Screen>

@@ -29,7 +29,9 @@ export function RoundingSection(): ReactElement {
   return (
     <Section title="Billing rounding">
       <Panel className="px-4 py-3">
-        <Field hint={`${formatDuration(EXAMPLE_PLAYED_MS)} is billed as ${billedMinutes} min.`}>
+        <Field
+          hint={`${formatDuration(EXAMPLE_PLAYED_MS)} is billed as ${billedMinutes}\u00a0min.`}
+        >
           <SegmentedControl
             label="Billing rounding"
             segments={ROUNDING_OPTIONS.map((minutes) => ({
