@@ -75,6 +75,7 @@ const SAMPLE_STATES = {
   'detail-delete': [...OWED_DETAIL, 'Delete'],
   'edit-session-paid': [...PAID_DETAIL, 'Edit', pickTime(/^End time/, '20:30')],
   'edit-session-invalid': [...OWED_DETAIL, 'Edit', pickTime(/^End time/, '10:00')],
+  'edit-session-invalid-frames': [...OWED_DETAIL, 'Edit', fill('Frames', '1000')],
   'edit-session-failed-write': [failWrites, ...OWED_DETAIL, 'Edit', fill('Frames', '3'), 'Save'],
   settled: SETTLED,
   'settled-no-match': [
@@ -95,7 +96,7 @@ const SAMPLE_STATES = {
     scrollToEnd,
   ],
   'settings-invalid-symbol': [...SETTINGS, fill('Symbol', '')],
-  'settings-failed-write': [failWrites, ...SETTINGS, tapRadio(/^(Next )?5 min/)],
+  'settings-failed-write': [failWrites, ...SETTINGS, tapRadio(/^Next 5/)],
   'settings-delete-all': [...SETTINGS, 'Delete all data', fill('Type DELETE to confirm', 'DEL')],
   'error-storage': [executeSql('DROP TABLE sessions'), 'Open menu', 'Reports'],
   'error-unexpected': [executeSql(`UPDATE settings SET openingHours = 'null'`), /^Pool 2,/],

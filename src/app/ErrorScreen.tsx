@@ -42,7 +42,7 @@ export function ErrorScreen({ error, onRetry }: ErrorScreenProps): ReactElement 
     <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <ScrollArea className="px-4">
         <EmptyState
-          picture={<EmptyStateIcon glyph={icon} />}
+          picture={<EmptyStateIcon glyph={icon} isError />}
           title={title}
           message={message}
           action={

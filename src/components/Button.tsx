@@ -3,6 +3,7 @@ import type { ColorName } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'surface' },
@@ -15,6 +16,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** Follows the label, on a second line if both do not fit on one. */
+  amount?: string;
   /** Tells a screen reader which of several buttons with this label it is. */
   hint?: string;
   onPress: () => void;
@@ -28,6 +31,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  amount,
   hint,
   onPress,
   variant = 'primary',
@@ -38,25 +42,37 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { className: variantClass, color } = VARIANTS[variant];
+  const { isStacked } = useLayout();
+  const textVariant = isCompact ? 'bodyStrong' : 'largeStrong';
   const sizeClass = isCompact ? 'min-h-11 px-3 py-1' : 'min-h-[54px] p-2';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={amount ? `${label} · ${amount}` : label}
       accessibilityHint={hint}
       disabled={isDisabled}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-button ${sizeClass} ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-x-2 rounded-button ${amount ? 'flex-wrap content-center' : ''} ${sizeClass} ${variantClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {icon && (
         <Icon glyph={icon} color={color} size={isIconFilled ? 16 : 20} isFilled={isIconFilled} />
       )}
       <Text
-        variant={isCompact ? 'bodyStrong' : 'largeStrong'}
+        variant={textVariant}
         color={color}
+        numberOfLines={amount && !isStacked ? 1 : undefined}
         className="shrink text-center"
       >
         {label}
       </Text>
+      {amount && (
+        <Text
+          variant={textVariant}
+          color={variant === 'primary' ? 'scoreboardDigit' : color}
+          isTabular
+        >
+          {amount}
+        </Text>
+      )}
     </Touchable>
   );
 }

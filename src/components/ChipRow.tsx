@@ -1,56 +1,70 @@
-import { useRef, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip, type ChipProps } from './Chip';
+import { useMeasuredSize } from './useMeasuredSize';
 
-export interface ChipOption extends Pick<ChipProps, 'label' | 'value' | 'icon' | 'isActive'> {
+export interface ChipOption extends Pick<
+  ChipProps,
+  'label' | 'value' | 'icon' | 'isActive' | 'onPress'
+> {
   id: string;
-  onPress: () => void;
 }
 
 interface ChipRowProps {
   label: string;
   options: ChipOption[];
+  /** Called while the row is scrolled to within one screen of its end. */
   onEndReached?: () => void;
 }
 
-/** A scrolling radio group. A tap centres its chip, so that the selection is never cut off. */
+/** A scrolling radio group that centres its active chip. */
 export function ChipRow({ label, options, onEndReached }: ChipRowProps): ReactElement {
-  const listRef = useRef<FlatList<ChipOption>>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const activeChipRef = useRef<ComponentRef<typeof View>>(null);
+  const [viewportSize, onLayout] = useMeasuredSize();
   const isAnimated = !useReducedMotion();
+  const activeIndex = options.findIndex((option) => option.isActive);
 
-  function renderChip({ item, index }: { item: ChipOption; index: number }): ReactElement {
-    function selectChip(): void {
-      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: isAnimated });
-      item.onPress();
+  useEffect(() => {
+    if (!viewportSize || !contentRef.current) {
+      return;
     }
+    activeChipRef.current?.measureLayout(contentRef.current, (left, _top, width) => {
+      const x = Math.max(0, left + (width - viewportSize.width) / 2);
+      scrollRef.current?.scrollTo({ x, animated: isAnimated });
+    });
+  }, [activeIndex, isAnimated, viewportSize]);
 
-    return (
-      <Chip
-        role="radio"
-        label={item.label}
-        value={item.value}
-        icon={item.icon}
-        isActive={item.isActive}
-        onPress={selectChip}
-      />
-    );
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    if (contentOffset.x + 2 * layoutMeasurement.width >= contentSize.width) {
+      onEndReached?.();
+    }
   }
 
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-4"
-      data={options}
-      keyExtractor={(option) => option.id}
-      renderItem={renderChip}
-      onEndReached={onEndReached}
-      // scrollToIndex requires this handler. A chip that has no layout yet needs no scroll.
-      onScrollToIndexFailed={() => undefined}
-    />
+      onLayout={onLayout}
+      onScroll={(event) => handleScroll(event.nativeEvent)}
+      scrollEventThrottle={100}
+    >
+      <View ref={contentRef} collapsable={false} className="flex-row gap-2 px-4">
+        {options.map(({ id, ...chipProps }) => (
+          <View key={id} ref={chipProps.isActive ? activeChipRef : null} collapsable={false}>
+            <Chip role="radio" {...chipProps} />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
   );
 }

@@ -16,10 +16,12 @@ interface DetailRowProps {
   onPress?: () => void;
   /** Set when the row expands a section below it. */
   isExpanded?: boolean;
+  /** Aligns the value of a read-only row with those of rows that have a chevron. */
+  hasChevronGap?: boolean;
 }
 
 export function DetailRow(props: DetailRowProps): ReactElement {
-  const { label, value, valueColor, onPress, isExpanded } = props;
+  const { label, value, valueColor, onPress, isExpanded, hasChevronGap } = props;
   const content = (
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
       <Text color="textMuted">{label}</Text>
@@ -30,7 +32,7 @@ export function DetailRow(props: DetailRowProps): ReactElement {
   );
   if (!onPress) {
     return (
-      <View accessible className={`min-h-11 ${ROW_CLASS}`}>
+      <View accessible className={`min-h-11 ${ROW_CLASS} ${hasChevronGap ? 'pr-[26px]' : ''}`}>
         {content}
       </View>
     );

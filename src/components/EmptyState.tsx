@@ -29,12 +29,19 @@ export function EmptyState({ picture, title, message, action }: EmptyStateProps)
   );
 }
 
-export function EmptyStateIcon({ glyph }: { glyph: IconGlyph }): ReactElement {
+interface EmptyStateIconProps {
+  glyph: IconGlyph;
+  isError?: boolean;
+}
+
+export function EmptyStateIcon({ glyph, isError = false }: EmptyStateIconProps): ReactElement {
   const isShort = useIsShortWindow();
   return (
     <View className="rounded-full border border-accent p-1.5">
-      <View className={`rounded-full bg-primaryMuted ${isShort ? 'p-4' : 'p-7'}`}>
-        <Icon glyph={glyph} size={isShort ? 28 : 40} color="primary" />
+      <View
+        className={`rounded-full ${isError ? 'bg-dangerMuted' : 'bg-primaryMuted'} ${isShort ? 'p-4' : 'p-7'}`}
+      >
+        <Icon glyph={glyph} size={isShort ? 28 : 40} color={isError ? 'danger' : 'primary'} />
       </View>
     </View>
   );

@@ -16,7 +16,7 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANTS;
   isLarge?: boolean;
   isDisabled?: boolean;
-  /** Looks disabled, but still takes taps. */
+  /** Looks disabled but takes taps, for a limit that a pending write may already have left. */
   isDimmed?: boolean;
   isRepeatable?: boolean;
 }

@@ -31,7 +31,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal window and scrim under a Dialog or Sheet. It is open while mounted. */
+/** The modal window and scrim under a Dialog, Sheet or StaticDrawer. It is open while mounted. */
 export function Overlay({
   label,
   progress,

@@ -3,18 +3,21 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { countCodePoints, normalizeName } from '../domain/text';
+import { MAX_CONTENT_WIDTH } from '../theme/layout';
 import { IconButton } from './IconButton';
 import { KeyboardArea } from './KeyboardArea';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
-import { useLayout } from './useLayout';
 
 /** Centres content in a column of MAX_CONTENT_WIDTH, inside the screen margin. */
 export const CONTENT_CLASS = 'w-full max-w-content self-center px-4';
 /** Ends scrolling content with room for the bottom inset and a toast. */
 export const SCROLL_END_CLASS = 'pb-28';
+/** The height of SCROLL_END_CLASS. */
+export const SCROLL_END_PADDING = 112;
 
 const MAX_LARGE_TITLE_LENGTH = 16;
 
@@ -38,9 +41,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { isStacked, isWide } = useLayout();
-  const isTitleLong = !isWide && title.length > MAX_LARGE_TITLE_LENGTH;
-  const longTitleVariant = isStacked ? 'tableNameSmall' : 'heading';
+  const isTitleLong =
+    useWindowDimensions().width < MAX_CONTENT_WIDTH &&
+    countCodePoints(normalizeName(title)) > MAX_LARGE_TITLE_LENGTH;
 
   function navigate(): void {
     Keyboard.dismiss();
@@ -61,7 +64,7 @@ export function Screen(props: ScreenProps): ReactElement {
           <IconButton {...NAVIGATION_BUTTONS[navigationButton]} onPress={navigate} />
           <Text
             role="heading"
-            variant={isTitleLong ? longTitleVariant : 'title'}
+            variant={isTitleLong ? 'tableName' : 'title'}
             numberOfLines={3}
             className="flex-1 pl-1"
           >

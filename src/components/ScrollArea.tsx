@@ -10,12 +10,14 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ScrollDividers } from './ScrollDividers';
 import { useMeasuredSize } from './useMeasuredSize';
-import { useScrollDividers } from './useScrollDividers';
+import { useScrollEdges } from './useScrollEdges';
 
 type ViewInstance = ComponentRef<typeof View>;
 
 const REVEAL_MARGIN = 8;
+const MIN_END_PADDING = 8;
 
 const RevealContext = createContext<((view: ViewInstance) => void) | null>(null);
 
@@ -31,7 +33,7 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
   const contentRef = useRef<ViewInstance>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const dividerProps = useScrollDividers();
+  const [edges, edgeHandlers] = useScrollEdges(MIN_END_PADDING);
 
   const reveal = useCallback(
     (view: ViewInstance) => {
@@ -48,25 +50,27 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
   );
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      contentContainerClassName="grow"
-      keyboardShouldPersistTaps="handled"
-      {...dividerProps}
-      onLayout={(event) => {
-        setViewportHeight(event.nativeEvent.layout.height);
-        dividerProps.onLayout(event);
-      }}
-      onScroll={(event) => {
-        offsetRef.current = event.nativeEvent.contentOffset.y;
-        dividerProps.onScroll(event);
-      }}
-      scrollEventThrottle={16}
-    >
-      <View ref={contentRef} collapsable={false} className={`grow ${className}`}>
-        <RevealContext value={reveal}>{children}</RevealContext>
-      </View>
-    </ScrollView>
+    <ScrollDividers {...edges}>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerClassName="grow"
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={edgeHandlers.onContentSizeChange}
+        onLayout={(event) => {
+          setViewportHeight(event.nativeEvent.layout.height);
+          edgeHandlers.onLayout(event);
+        }}
+        onScroll={(event) => {
+          offsetRef.current = event.nativeEvent.contentOffset.y;
+          edgeHandlers.onScroll(event);
+        }}
+        scrollEventThrottle={16}
+      >
+        <View ref={contentRef} collapsable={false} className={`grow ${className}`}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </ScrollView>
+    </ScrollDividers>
   );
 }
 

@@ -91,7 +91,9 @@ export function Sheet(props: SheetProps): ReactElement {
               <IconButton label="Close" icon={X} onPress={dismiss} />
             </View>
           </View>
-          <ScrollArea className="gap-2.5 px-4 pb-2 pt-0.5">{children}</ScrollArea>
+          <ScrollArea className={`gap-2.5 px-4 pt-0.5 ${footer ? 'pb-2' : 'pb-4'}`}>
+            {children}
+          </ScrollArea>
           {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
         </Animated.View>
       </View>

@@ -24,8 +24,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLengt
   accessory?: ReactNode;
 }
 
-/** On a phone, a longer single line needs a smaller font and the counter's width. */
-const MAX_LARGE_TEXT_LENGTH = 20;
+/** On a phone, an unfocused field with a longer single line has a smaller font and no counter. */
+export const MAX_LARGE_TEXT_LENGTH = 20;
 
 function getBorderClass(isInvalid: boolean, isFocused: boolean): string {
   if (isInvalid) {
@@ -53,8 +53,8 @@ export function TextField({
   const length = countCodePoints(normalizeNote(field.value));
   const isMultiline = inputProps.multiline === true;
   const isTooLong = length > (lengthLimit ?? Infinity);
-  const isCompact = !isMultiline && !isWide && length > MAX_LARGE_TEXT_LENGTH;
-  const hasCounter = lengthLimit !== undefined && (!isCompact || isFocused || isTooLong);
+  const isCompact = !isMultiline && !isWide && !isFocused && length > MAX_LARGE_TEXT_LENGTH;
+  const hasCounter = lengthLimit !== undefined && (!isCompact || isTooLong);
 
   function handleChangeText(text: string): void {
     field.onChange(text);

@@ -1,11 +1,9 @@
 import type { LocaleFormats } from './locale';
 import type { Currency, CurrencyDecimalPlaces } from './settings';
-import { isolateText } from './text';
+import { isolateText, NO_BREAK_SPACE } from './text';
 
 /** Limit of an hourly rate, a discount and an extra. */
 export const MAX_AMOUNT_MINOR = 999_999;
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export type MoneyFormat = Currency & Pick<LocaleFormats, 'decimalSeparator' | 'groupingSeparator'>;
 

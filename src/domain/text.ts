@@ -1,6 +1,7 @@
 export const MAX_NAME_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_SYMBOL_LENGTH = 3;
+export const NO_BREAK_SPACE = '\u00a0';
 
 // Control characters other than whitespace, soft hyphen, zero-width space, and bidirectional marks.
 const INVISIBLE_CHARACTERS =
@@ -46,5 +47,5 @@ export function isolateText(text: string): string {
 
 /** Replaces spaces with no-break spaces, so that `text` stays on one line. */
 export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }

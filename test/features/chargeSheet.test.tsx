@@ -175,6 +175,15 @@ describe('with a session started at 19:00', () => {
     expect(getControl('Unpaid £12.20')).toBeOnTheScreen();
   });
 
+  test('an adjusted bill also shows the table charge', async () => {
+    await openChargeSheet();
+
+    await tap('Discount or extra');
+    await fillField('Amount', '2');
+
+    expect(getDetailRow('Table charge')).toHaveTextContent('Table charge£9.20');
+  });
+
   test('a discount equal to the charge makes 0.00', async () => {
     await openChargeSheet();
 

@@ -84,7 +84,7 @@ describe('with the device clock behind the start', () => {
   });
 
   test('the card shows zero and the warning', () => {
-    expect(getCard('Table 1')).toHaveTextContent(/00:00:00Device clock changed\./);
+    expect(getCard('Table 1')).toHaveTextContent(/Device clock changed\.00:00:00/);
   });
 
   test('Session Detail shows zero and the warning', async () => {

@@ -135,8 +135,9 @@ test('the form previews the new charge beside the old one', async () => {
 
   await pickDateTime('End time', '2027-01-09 18:00');
 
-  expect(getDetailRow('New charge')).toHaveTextContent('New charge£12.00');
-  expect(screen.getByText('60 min × £12.00/h · was £9.20')).toBeOnTheScreen();
+  expect(getDetailRow('New charge').parent).toHaveTextContent(
+    'New charge60 min × £12.00/h · was £9.20£12.00',
+  );
 });
 
 describe('a paid session of 9.20', () => {

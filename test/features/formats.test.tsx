@@ -52,7 +52,7 @@ describe('changing to whole-number amounts', () => {
     await openScreen('Settings');
 
     expect(listControlNames(/£/, 'radio')).toEqual([]);
-    expect(screen.getByText('Decimals are fixed once you have sessions.')).toBeOnTheScreen();
+    expect(screen.getByText('£12.00')).toBeOnTheScreen();
   });
 });
 

@@ -46,6 +46,13 @@ describe('paused at 19:30, now 19:45', () => {
     expect(getDetailRow('Paused since')).toHaveTextContent('Paused since19:30');
   });
 
+  test('a second pause lists the first as earlier', async () => {
+    await tap('Resume');
+    await tap('Pause');
+
+    expect(getDetailRow('Paused earlier')).toHaveTextContent('Paused earlier15 min');
+  });
+
   test('the pause survives a restart', async () => {
     await app.closeApp();
     await renderApp({ database, time: parseTimeOfDay('21:00') });

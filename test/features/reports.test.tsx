@@ -90,6 +90,14 @@ describe('ranges', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
+  test('an invalid range shows the limits instead of a report', async () => {
+    await openReports();
+
+    await pickRange('2027-01-03', '2027-01-02');
+
+    expect(screen.getByText('A report covers 1 to 366 days.')).toBeOnTheScreen();
+  });
+
   test('Today rolls over at midnight', async () => {
     const { setTime } = await openReports();
     await tap('Today', 'tab');

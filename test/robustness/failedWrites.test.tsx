@@ -93,23 +93,33 @@ describe('Settings', () => {
     expect(getField('Symbol')).toHaveDisplayValue('Rs');
   });
 
-  test('"Save this change" saves the currency symbol', async () => {
+  test('a retry saves the currency symbol', async () => {
     const endFailures = failCommits();
     await fillField('Symbol', 'Rs');
 
     endFailures();
-    await tap('Save this change');
+    await tap('Save the symbol');
 
     expect(selectFirstColumn(database, 'SELECT currencySymbol FROM settings')).toEqual(['Rs']);
   });
 
-  test('"Save this change" saves the picked opening time', async () => {
+  test('a retry saves the rounding that it names', async () => {
+    const endFailures = failCommits();
+    await tap('Next 5 min', 'radio');
+
+    endFailures();
+    await tap('Save “Next 5 min”');
+
+    expect(selectFirstColumn(database, 'SELECT roundingMinutes FROM settings')).toEqual([5]);
+  });
+
+  test('a retry saves the picked opening time', async () => {
     await tap('Open on Monday', 'switch');
     const endFailures = failCommits();
     await pickDateTime('Monday opens', '2027-01-09 10:30');
 
     endFailures();
-    await tap('Save this change');
+    await tap('Save the hours you chose');
 
     expect(screen.getByRole('button', { name: 'Monday opens 10:30' })).toBeOnTheScreen();
   });

@@ -85,7 +85,7 @@ describe('the drawer under Reduce Motion', () => {
     expect(screen.getByRole('heading', { name: 'Reports' })).toBeOnTheScreen();
   });
 
-  test.each(['Tables', 'Reports'])('the entry %s closes it', async (name) => {
+  test.each(['Tables', 'Reports', 'Close drawer'])('%s closes it', async (name) => {
     await tap(name);
 
     expect(getModals()).toEqual([]);

@@ -24,7 +24,7 @@ interface BillDetailsProps {
 
 /** The arithmetic of the bill. The Time row expands into the fields that correct it. */
 export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): ReactElement {
-  const { formatCalculation, formatTime, formatTimestamp } = useFormatter();
+  const { formatCalculation, formatMoney, formatTime, formatTimestamp } = useFormatter();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const [startedAt, endedAt] = useWatch<BillFormValues, ['startedAt', 'endedAt']>({
@@ -85,6 +85,9 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
           />
         )}
         {bill && <DetailRow label="Billed" value={formatCalculation(bill)} />}
+        {bill && bill.adjustmentMinor !== 0 && (
+          <DetailRow label="Table charge" value={formatMoney(bill.chargeMinor)} />
+        )}
         {bill && bill.adjustmentMinor !== 0 && (
           <AdjustmentRow adjustmentMinor={bill.adjustmentMinor} />
         )}

@@ -15,7 +15,7 @@ import { getStopBasis, isBillAdjusted } from '../../domain/bill';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { RunningSession, SessionChange } from '../../domain/session';
 import { isClockBehind } from '../../domain/sessionClock';
-import { isolateText, MAX_NOTE_LENGTH } from '../../domain/text';
+import { countCodePoints, isolateText, MAX_NOTE_LENGTH } from '../../domain/text';
 import { useStopSessionMutation, useUndoStopMutation } from '../../queries/finishedSessions';
 import { useFormatter, useSettings } from '../../queries/settings';
 import { PlayerField } from '../shared/PlayerField';
@@ -24,7 +24,7 @@ import { useFeedback } from '../shared/useFeedback';
 import { BillDetails } from './BillDetails';
 import { BillOptions } from './BillOptions';
 
-/** On a phone, a longer name is the whole heading, in its own case, so that it fits one line. */
+/** On a phone, a longer tableName omits " · Charge" and the upper case, to fit on one line. */
 const MAX_OVERLINE_NAME_LENGTH = 16;
 
 export interface PendingStop {
@@ -48,7 +48,7 @@ export function ChargeSheet(props: ChargeSheetProps): ReactElement {
   const { form, bill } = useBillForm(session, basis);
   const amountDueMinor = bill && getAmountDueMinor(bill);
   const title = `${isolateText(tableName)}\u00a0· Charge`;
-  const isNameLong = !useLayout().isWide && tableName.length > MAX_OVERLINE_NAME_LENGTH;
+  const isNameLong = !useLayout().isWide && countCodePoints(tableName) > MAX_OVERLINE_NAME_LENGTH;
 
   function handleStopped(change: SessionChange<RunningSession>): void {
     const amount = formatMoney(getAmountDueMinor(change.after));

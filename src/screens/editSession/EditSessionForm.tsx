@@ -6,10 +6,10 @@ import { Field } from '../../components/Field';
 import { SaveFooter } from '../../components/SaveFooter';
 import { CONTENT_CLASS, Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
-import { TextField } from '../../components/TextField';
+import { MAX_LARGE_TEXT_LENGTH, TextField } from '../../components/TextField';
 import { useLayout } from '../../components/useLayout';
 import type { FinishedSession } from '../../domain/session';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/text';
+import { countCodePoints, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/text';
 import { useEditSessionMutation } from '../../queries/finishedSessions';
 import { PlayerField } from '../shared/PlayerField';
 import { AdjustmentFields, TimesFields } from '../shared/SessionFields';
@@ -18,7 +18,9 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { ChargePreview } from './ChargePreview';
 
 export function EditSessionForm({ session }: { session: FinishedSession }): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isWide } = useLayout();
+  const hasPlayerRow =
+    isNarrow || (!isWide && countCodePoints(session.playerName) > MAX_LARGE_TEXT_LENGTH);
   const mutation = useEditSessionMutation(session.id);
   const { form, bill } = useBillForm(session, session);
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
@@ -40,11 +42,11 @@ export function EditSessionForm({ session }: { session: FinishedSession }): Reac
             <AdjustmentFields />
           </Field>
 
-          <View className={isNarrow ? 'gap-3' : 'flex-row gap-2.5'}>
-            <View className={isNarrow ? '' : 'w-[22%]'}>
+          <View className={hasPlayerRow ? 'gap-3' : 'flex-row gap-2.5'}>
+            <View className={hasPlayerRow ? '' : 'w-[28%]'}>
               <TextField name="frames" label="Frames" inputMode="numeric" />
             </View>
-            <View className={isNarrow ? '' : 'flex-1'}>
+            <View className={hasPlayerRow ? '' : 'flex-1'}>
               <PlayerField label="Player" lengthLimit={MAX_NAME_LENGTH} />
             </View>
           </View>

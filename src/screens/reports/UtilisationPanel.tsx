@@ -39,7 +39,7 @@ function UtilisationRow({ table, isStacked }: UtilisationRowProps): ReactElement
       <View className={`flex-row items-center gap-2 ${isStacked ? '' : 'flex-1'}`}>
         <View className="h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceMuted">
           <View
-            className={`h-full rounded-full ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}
+            className={`h-full rounded-full ${table.utilisationPercent ? 'min-w-2.5' : ''} ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}
             style={{ width: `${table.utilisationPercent ?? 0}%` }}
           />
         </View>
@@ -84,7 +84,7 @@ export function UtilisationPanel({ report }: { report: Report }): ReactElement {
       {!hasOpeningHours(openingHours) && (
         <Banner
           tone="info"
-          message={'No opening hours set, so 24\u00a0hours a day is assumed.'}
+          message={'No opening hours set,\nso 24\u00a0hours a day is assumed.'}
           action={{
             label: 'Set opening hours',
             onPress: () => navigation.navigate('Main', { screen: 'Settings' }),

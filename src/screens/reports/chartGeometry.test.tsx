@@ -84,9 +84,17 @@ test.each([
   [1, ['3 Jan']],
   [7, ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']],
   [30, ['6 Jan', '13 Jan', '20 Jan', '27 Jan']],
-  [366, ['Mar', 'May', 'Jul', 'Sep', 'Nov', 'Jan']],
+  [366, ['Feb', 'Apr', 'Jun', 'Aug', 'Oct', 'Dec']],
 ])('a %i-day chart gets the labels that fit', (dayCount, expected) => {
   expect(listLabels(dayCount)).toEqual(expected);
+});
+
+test('a month label is centred on the 15th', () => {
+  const days = buildDays(Array(366).fill(0));
+
+  const [firstLabel] = getDayLabels(days, PLOT_WIDTH, 1);
+
+  expect(days[firstLabel.index].day).toBe('2027-02-15');
 });
 
 test('large text thins the labels', () => {

@@ -82,14 +82,14 @@ export function getTooltipLeft(anchorX: number, tooltipWidth: number, chartWidth
   return Math.max(0, Math.min(anchorX - tooltipWidth / 2, chartWidth - tooltipWidth));
 }
 
-/** Weekdays for up to a week, dates for up to a quarter, months beyond; thinned to fit. */
+/** Weekdays for up to a week, dates for up to a quarter, months (on the 15th) beyond; thinned to fit. */
 export function getDayLabels(days: ReportDay[], plotWidth: number, fontScale: number): DayLabel[] {
   const isMonthly = days.length > 92;
   const isWeekly = days.length > 1 && days.length <= daysInWeek;
   const [pattern, labelWidth] = isMonthly ? ['MMM', 38] : isWeekly ? ['EEE', 30] : ['d MMM', 58];
   const candidates = days
     .map(({ day }, index) => ({ day, index }))
-    .filter(({ day }) => !isMonthly || day.endsWith('-01'));
+    .filter(({ day }) => !isMonthly || day.endsWith('-15'));
   const stride = Math.ceil((candidates.length * labelWidth * fontScale) / plotWidth);
   // Starting half a stride in keeps the first label clear of the value axis.
   const firstPosition = Math.floor(Math.min(stride, candidates.length) / 2);

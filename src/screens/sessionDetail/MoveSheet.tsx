@@ -1,12 +1,11 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState, EmptyStateIcon } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { RowPanel } from '../../components/Panel';
 import { Sheet } from '../../components/Sheet';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { RunningSession } from '../../domain/session';
 import type { Table } from '../../domain/table';
@@ -55,21 +54,21 @@ function TargetList({ session, onSelect }: TargetListProps): ReactElement {
     return (
       <EmptyState
         picture={<EmptyStateIcon glyph={ArrowLeftRight} />}
-        title={`No ${session.tableType} table\nis free.`}
-        message="A session can only move to a free table of the same type."
+        title={`No ${session.tableType} table is\u00a0free.`}
+        message="A session cannot change table type."
       />
     );
   }
   return (
     <>
-      <Text color="textMuted">The clock, frames and player move with the session.</Text>
+      <Text color="textMuted">The clock, frames and player move too.</Text>
       <RowPanel>
         {freeTables.map((table) => (
           <TableRow
             key={table.id}
             table={table}
             onPress={() => onSelect(table)}
-            trailing={<Icon glyph={ChevronRight} size={18} color="textMuted" />}
+            trailing={<Tag tone="primary" label="Move" />}
           />
         ))}
       </RowPanel>
@@ -106,7 +105,7 @@ export function MoveSheet({ session, onClose }: MoveSheetProps): ReactElement {
   return (
     <Sheet
       title={target ? `Move to ${isolateText(target.name)}` : 'Move table'}
-      footer={<ErrorBanner error={mutation.error} />}
+      footer={mutation.isError && <ErrorBanner error={mutation.error} />}
       onClose={onClose}
     >
       {target ? (

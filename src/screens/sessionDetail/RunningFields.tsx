@@ -26,10 +26,15 @@ export function RunningFields({ session }: { session: RunningSession }): ReactEl
           onPress={() => setSheet('start')}
         />
         {session.pausedAt !== null && (
-          <DetailRow label="Paused since" value={formatTimestamp(session.pausedAt, today)} />
+          <DetailRow
+            hasChevronGap
+            label="Paused since"
+            value={formatTimestamp(session.pausedAt, today)}
+          />
         )}
         {session.pausedMs > 0 && (
           <DetailRow
+            hasChevronGap
             label={session.pausedAt === null ? 'Paused' : 'Paused earlier'}
             value={formatDuration(session.pausedMs)}
           />

@@ -34,9 +34,15 @@ export function SessionActions({ session, tableName }: SessionActionsProps): Rea
             pauseMutation.mutate(!isPaused, getSilentWriteCallbacks(pauseMutation.isError))
           }
         />
-        <ActionTile label="Move table" icon={ArrowLeftRight} onPress={() => setOverlay('move')} />
+        <ActionTile
+          label="Move table"
+          shortLabel="Move"
+          icon={ArrowLeftRight}
+          onPress={() => setOverlay('move')}
+        />
         <ActionTile
           label="Cancel session"
+          shortLabel="Cancel"
           icon={X}
           isDestructive
           onPress={() => setOverlay('cancel')}

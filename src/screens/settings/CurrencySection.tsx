@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useLayout } from '../../components/useLayout';
 import { formatMoney, getMinorUnitsPerMajor } from '../../domain/money';
-import type { Settings } from '../../domain/settings';
+import { DECIMAL_PLACES_OPTIONS, type CurrencyDecimalPlaces } from '../../domain/settings';
 import { currencyFormSchema } from '../../domain/settingsForm';
 import { MAX_SYMBOL_LENGTH } from '../../domain/text';
 import {
@@ -23,7 +23,6 @@ import {
 import { SaveError } from './SaveError';
 
 const EXAMPLE_AMOUNT_MAJOR = 12;
-const DECIMAL_PLACES_OPTIONS = [2, 0] as const;
 
 function SettingRow({ label, children }: { label: string; children: ReactElement }): ReactElement {
   const { isStacked } = useLayout();
@@ -52,6 +51,8 @@ export function CurrencySection(): ReactElement {
   const hasSessions = useHasSessionsQuery();
   const symbolMutation = useUpdateSettingsMutation();
   const decimalsMutation = useUpdateSettingsMutation();
+  const requestedPlaces =
+    decimalsMutation.variables?.currencyDecimalPlaces ?? currencyDecimalPlaces;
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(currencyFormSchema),
@@ -59,7 +60,7 @@ export function CurrencySection(): ReactElement {
   });
   const saveSymbol = form.handleSubmit((values) => symbolMutation.mutate(values));
 
-  function formatExample(places: Settings['currencyDecimalPlaces']): string {
+  function formatExample(places: CurrencyDecimalPlaces): string {
     return formatMoney(EXAMPLE_AMOUNT_MAJOR * getMinorUnitsPerMajor(places), {
       ...moneyFormat,
       currencyDecimalPlaces: places,
@@ -98,8 +99,11 @@ export function CurrencySection(): ReactElement {
           )}
         </SettingRow>
       </RowPanel>
-      <SaveError mutation={symbolMutation} />
-      <SaveError mutation={decimalsMutation} />
+      <SaveError mutation={symbolMutation} retryLabel="Save the symbol" />
+      <SaveError
+        mutation={decimalsMutation}
+        retryLabel={`Save “${formatExample(requestedPlaces)}”`}
+      />
       {hasSessions && (
         <Text variant="caption" color="textMuted">
           Decimals are fixed once you have sessions.

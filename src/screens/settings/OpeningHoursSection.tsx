@@ -84,7 +84,7 @@ export function OpeningHoursSection(): ReactElement {
           />
         ))}
       </RowPanel>
-      <SaveError mutation={mutation} />
+      <SaveError mutation={mutation} retryLabel="Save the hours you chose" />
       <Text variant="caption" color="textMuted">
         Used for table utilisation, and to count the night’s takings past midnight.
       </Text>

@@ -14,13 +14,14 @@ import { SaveError } from './SaveError';
 const EXAMPLE_PLAYED_MS = 45 * MINUTE_MS + 10 * SECOND_MS;
 
 const LABELS = { 1: 'Exact minute', 5: 'Next 5 min', 15: 'Next 15 min' };
-const SHORT_LABELS = { 1: 'Exact', 5: '5 min', 15: '15 min' };
+const SHORT_LABELS = { 1: 'Exact', 5: 'Next 5', 15: 'Next 15' };
 
 export function RoundingSection(): ReactElement {
   const { roundingMinutes } = useSettings();
   const { isNarrow, isStacked } = useLayout();
   const labels = isNarrow && !isStacked ? SHORT_LABELS : LABELS;
   const mutation = useUpdateSettingsMutation();
+  const requestedMinutes = mutation.variables?.roundingMinutes ?? roundingMinutes;
   const { billedMinutes } = calculateCharge({
     playedMs: EXAMPLE_PLAYED_MS,
     rateMinor: 0,
@@ -43,7 +44,7 @@ export function RoundingSection(): ReactElement {
           />
         </Field>
       </Panel>
-      <SaveError mutation={mutation} />
+      <SaveError mutation={mutation} retryLabel={`Save “${labels[requestedMinutes]}”`} />
     </Section>
   );
 }

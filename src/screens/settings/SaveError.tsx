@@ -5,17 +5,19 @@ import { DomainError } from '../../domain/errors';
 import type { Settings } from '../../domain/settings';
 import type { Mutation } from '../../queries/databaseHooks';
 
-/** Says why a change was not saved. After a storage failure it offers to send the change again. */
-export function SaveError({
-  mutation,
-}: {
+interface SaveErrorProps {
   mutation: Mutation<Partial<Settings>>;
-}): ReactElement | null {
+  /** Names the change, because the controls show the stored values. */
+  retryLabel: string;
+}
+
+/** Says why a change was not saved. After a storage failure it offers to send the change again. */
+export function SaveError({ mutation, retryLabel }: SaveErrorProps): ReactElement | null {
   if (!mutation.isError) {
     return null;
   }
   const retryAction = {
-    label: 'Save this change',
+    label: retryLabel,
     onPress: () => mutation.mutate(mutation.variables),
   };
   return (

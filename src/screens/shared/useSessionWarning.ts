@@ -6,12 +6,13 @@ import { useCurrentTime } from '../../queries/useCurrentTime';
 const WARNINGS = {
   clockBehind: {
     message: CLOCK_CHANGED_MESSAGE,
-    detail: 'The device’s time is earlier than this session. Correct it, or change the start time.',
+    detail:
+      'The clock is now behind this session’s start. Set the clock, or change the start\u00a0time.',
   },
   longRunning: {
     message: 'Still playing?',
     detail:
-      'It began 6 or more hours ago. If play has finished, tap Stop and correct the end time.',
+      'In use for 6 hours or more. If play has finished, tap Stop and correct the end\u00a0time.',
   },
 } as const;
 

@@ -16,6 +16,9 @@ import { useSessionWarning } from '../shared/useSessionWarning';
 import { CardHeader } from './CardHeader';
 import { getCardPaddingClass, isLargeCard, type CardActions } from './cardLayout';
 
+/** With a longer rate the pill of a small card has its own row from the start, not once it grows. */
+const MAX_INLINE_PILL_RATE_LENGTH = 10;
+
 interface InUseContentProps {
   tableName: string;
   session: RunningSession;
@@ -36,16 +39,9 @@ export function InUseContent(props: InUseContentProps): ReactElement {
   const status = isPaused ? 'Paused' : 'In Use';
   const frames = formatCount(session.frames, 'frame');
   const type = TABLE_TYPE_LABELS[session.tableType];
-  const sentence = [
-    tableName,
-    type,
-    formatRate(session.rateMinor),
-    status,
-    duration,
-    frames,
-    charge,
-    warning,
-  ];
+  const rate = formatRate(session.rateMinor);
+  const hasPillRow = !isLargeCard(width) && rate.length > MAX_INLINE_PILL_RATE_LENGTH;
+  const sentence = [tableName, type, rate, status, duration, frames, charge, warning];
   const pressProps = {
     disabled: !actions,
     onPress: actions?.onPress,
@@ -68,20 +64,26 @@ export function InUseContent(props: InUseContentProps): ReactElement {
         className="grow gap-1"
       >
         <CardHeader name={tableName} type={session.tableType} rateMinor={session.rateMinor} />
-        <View importantForAccessibility="no-hide-descendants">
-          <LiveScoreboard session={session} height={isLargeCard(width) ? 64 : 48} />
-        </View>
-        {warning && (
-          <View className="rounded-md bg-warningMuted py-0.5">
-            <Text variant="small" color="warning" className="text-center tracking-[-0.3px]">
-              {warning}
-            </Text>
+        {/* The spare height goes here, so that the scoreboards of a row of cards are level. */}
+        <View className="grow justify-end gap-1">
+          {warning && (
+            <View className="rounded-md bg-warningMuted py-0.5">
+              <Text variant="small" color="warning" className="text-center tracking-[-0.3px]">
+                {warning}
+              </Text>
+            </View>
+          )}
+          <View importantForAccessibility="no-hide-descendants">
+            <LiveScoreboard session={session} height={isLargeCard(width) ? 64 : 48} />
           </View>
-        )}
+        </View>
       </Touchable>
       <View className="flex-row flex-wrap items-center justify-between gap-y-1.5">
         {/* The status takes the spare width, so the pill widens only on a line of its own. */}
-        <View aria-hidden className="grow-[1000]">
+        <View
+          aria-hidden
+          className={hasPillRow ? 'w-full flex-row justify-between' : 'grow-[1000]'}
+        >
           <Text variant="smallStrong" color={isPaused ? 'onFelt' : 'scoreboardDigit'}>
             {status}
           </Text>

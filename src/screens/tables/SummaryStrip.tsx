@@ -27,9 +27,9 @@ function getFigureWidthEm({ label, value }: FigureProps): number {
   return Math.max(label.length * LABEL_CHARACTER_EM, estimateTextWidth(value, 1));
 }
 
-/** Columns are as wide as their figures need, so all three values shrink to the same font size. */
-function getColumnStyle(figure: FigureProps): ViewStyle {
-  return { flexBasis: 0, flexGrow: getFigureWidthEm(figure) };
+/** On a phone, columns are proportional to their figures, so the values share one font size. */
+function getColumnStyle(figure: FigureProps, isWide: boolean): ViewStyle {
+  return { flexBasis: 0, flexGrow: isWide ? 1 : getFigureWidthEm(figure) };
 }
 
 function Figure(figure: FigureProps): ReactElement {
@@ -58,7 +58,7 @@ interface SummaryStripProps {
 
 export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): ReactElement {
   const navigation = useStackNavigation();
-  const { isStacked } = useLayout();
+  const { isStacked, isWide } = useLayout();
   const { formatMoney } = useFormatter();
   const today = useToday();
   const period = useCashUpPeriod() ?? { interval: getDayInterval(today), label: 'Taken today' };
@@ -81,7 +81,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
       <View
         accessible
         className="justify-center py-1.5 pl-3.5 pr-1"
-        style={!isStacked && getColumnStyle(inUse)}
+        style={!isStacked && getColumnStyle(inUse, isWide)}
       >
         <Figure {...inUse} />
       </View>
@@ -92,7 +92,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
           accessibilityHint={tab === 'settled' ? 'Lists the takings' : 'Lists the owed sessions'}
           onPress={() => navigation.navigate('Main', { screen: 'Unpaid', params: { tab } })}
           className={`min-h-11 justify-center border-border ${linkClass}`}
-          style={!isStacked && getColumnStyle(figure)}
+          style={!isStacked && getColumnStyle(figure, isWide)}
         >
           <Figure {...figure} />
         </Touchable>

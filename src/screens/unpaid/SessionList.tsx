@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { CONTENT_CLASS, SCROLL_END_CLASS } from '../../components/Screen';
-import { useScrollDividers } from '../../components/useScrollDividers';
+import { CONTENT_CLASS, SCROLL_END_CLASS, SCROLL_END_PADDING } from '../../components/Screen';
+import { ScrollDividers } from '../../components/ScrollDividers';
+import { useScrollEdges } from '../../components/useScrollEdges';
+import { getAmountDueMinor } from '../../domain/charge';
 import type { SessionListItem } from '../../domain/ledger';
 import type { PagedList } from '../../queries/databaseHooks';
+import { useFormatter } from '../../queries/settings';
 import { SessionRow } from './SessionRow';
+
+/** On a phone, one longer amount puts every amount above its button, so that they form a column. */
+const MAX_INLINE_AMOUNT_LENGTH = 7;
 
 interface SessionListProps {
   list: PagedList<SessionListItem>;
@@ -21,7 +27,11 @@ export function SessionList({
   onAction,
 }: SessionListProps): ReactElement {
   const { items, loadNextPage } = list;
-  const dividerProps = useScrollDividers();
+  const [edges, edgeHandlers] = useScrollEdges(SCROLL_END_PADDING);
+  const { formatMoney } = useFormatter();
+  const hasLongAmount = items.some(
+    (item) => formatMoney(getAmountDueMinor(item)).length > MAX_INLINE_AMOUNT_LENGTH,
+  );
 
   function renderItem({ item, index }: { item: SessionListItem; index: number }): ReactElement {
     const topClass = index === 0 ? 'rounded-t-panel border-t' : '';
@@ -30,7 +40,11 @@ export function SessionList({
       <View className={CONTENT_CLASS}>
         <View className={`border-x border-border bg-surface px-3.5 ${topClass} ${bottomClass}`}>
           <View className={index === 0 ? '' : 'border-t border-border'}>
-            <SessionRow session={item} onAction={() => onAction(item, item.tableName)} />
+            <SessionRow
+              session={item}
+              hasLongAmount={hasLongAmount}
+              onAction={() => onAction(item, item.tableName)}
+            />
           </View>
         </View>
       </View>
@@ -38,18 +52,22 @@ export function SessionList({
   }
 
   return (
-    <FlatList
-      {...dividerProps}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={renderItem}
-      ListHeaderComponent={<View className="w-full max-w-content self-center pb-2">{header}</View>}
-      ListEmptyComponent={<View className="grow px-4">{emptyState}</View>}
-      ListFooterComponent={<View className={SCROLL_END_CLASS} />}
-      contentContainerClassName="grow"
-      initialNumToRender={12}
-      windowSize={7}
-      onEndReached={loadNextPage}
-    />
+    <ScrollDividers {...edges}>
+      <FlatList
+        {...edgeHandlers}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <View className="w-full max-w-content self-center pb-2">{header}</View>
+        }
+        ListEmptyComponent={<View className="grow px-4">{emptyState}</View>}
+        ListFooterComponent={<View className={SCROLL_END_CLASS} />}
+        contentContainerClassName="grow"
+        initialNumToRender={12}
+        windowSize={7}
+        onEndReached={loadNextPage}
+      />
+    </ScrollDividers>
   );
 }

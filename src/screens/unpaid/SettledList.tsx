@@ -100,9 +100,7 @@ export function SettledList({ filterName, onFilterChange }: SettledListProps): R
     <EmptyState
       picture={<EmptyStateIcon glyph={ReceiptText} />}
       title={filter.name === 'all' ? 'Nothing settled yet.' : 'Nothing settled\nin this period.'}
-      message={
-        filter.name === 'all' ? 'Paid sessions will be listed here.' : 'Try other dates, or All.'
-      }
+      message={filter.name === 'all' ? 'Paid sessions will be listed here.' : 'Try other dates.'}
     />
   );
 

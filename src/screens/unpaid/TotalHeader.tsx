@@ -23,7 +23,7 @@ export function TotalHeader({ label, total, color }: TotalHeaderProps): ReactEle
       aria-label={`${label} ${amount}, ${count}`}
       className="px-5 pb-1 pt-2.5"
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-[18px] flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text variant="overline" color="textMuted">
           {label}
         </Text>
