@@ -80,3 +80,16 @@ test('the selected player is in view on returning to Owed', async ({ app, page }
 
   await expect(page.getByRole('radio', { name: /^Sam/ })).toBeInViewport({ ratio: 1 });
 });
+
+test('the discount field stays in view when typing adds rows above it', async ({ app, page }) => {
+  await page.setViewportSize(ABOVE_KEYBOARD);
+  await app.open('sample');
+  await app.tap('Stop Table 2');
+  await app.tap('Discount or extra');
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeInViewport({ ratio: 1 });
+
+  await page.keyboard.type('2');
+
+  await expect(page.getByText('Table charge')).toBeAttached();
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeInViewport({ ratio: 1 });
+});

@@ -96,7 +96,7 @@ const SAMPLE_STATES = {
     scrollToEnd,
   ],
   'settings-invalid-symbol': [...SETTINGS, fill('Symbol', '')],
-  'settings-failed-write': [failWrites, ...SETTINGS, tapRadio(/^Next 5/)],
+  'settings-failed-write': [failWrites, ...SETTINGS, tapRadio(/^(Next )?5 min/)],
   'settings-delete-all': [...SETTINGS, 'Delete all data', fill('Type DELETE to confirm', 'DEL')],
   'error-storage': [executeSql('DROP TABLE sessions'), 'Open menu', 'Reports'],
   'error-unexpected': [executeSql(`UPDATE settings SET openingHours = 'null'`), /^Pool 2,/],

@@ -44,7 +44,9 @@ export function Button({
   const { className: variantClass, color } = VARIANTS[variant];
   const { isStacked } = useLayout();
   const textVariant = isCompact ? 'bodyStrong' : 'largeStrong';
-  const sizeClass = isCompact ? 'min-h-11 px-3 py-1' : 'min-h-[54px] p-2';
+  const sizeClass = isCompact
+    ? 'min-h-11 px-3 py-1'
+    : `min-h-[54px] py-2 ${amount ? 'px-4' : 'px-2'}`;
   return (
     <Touchable
       aria-label={amount ? `${label} · ${amount}` : label}

@@ -15,7 +15,7 @@ interface FieldProps {
 export function Field({ label, hint, error, isFocused, children }: FieldProps): ReactElement {
   useAnnouncement(error);
   return (
-    <Reveal isActive={Boolean(isFocused || error)} className="gap-1.5">
+    <Reveal isActive={Boolean(isFocused || error)} isPinned={isFocused} className="gap-1.5">
       {label && <Text variant="bodyStrong">{label}</Text>}
       {children}
       {error ? (

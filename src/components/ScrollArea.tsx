@@ -20,6 +20,7 @@ const REVEAL_MARGIN = 8;
 const MIN_END_PADDING = 8;
 
 const RevealContext = createContext<((view: ViewInstance) => void) | null>(null);
+const ContentHeightContext = createContext(0);
 
 interface ScrollAreaProps {
   children: ReactNode;
@@ -33,6 +34,7 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
   const contentRef = useRef<ViewInstance>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const [edges, edgeHandlers] = useScrollEdges(MIN_END_PADDING);
 
   const reveal = useCallback(
@@ -55,7 +57,10 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
         ref={scrollRef}
         contentContainerClassName="grow"
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={edgeHandlers.onContentSizeChange}
+        onContentSizeChange={(width, height) => {
+          setContentHeight(height);
+          edgeHandlers.onContentSizeChange(width, height);
+        }}
         onLayout={(event) => {
           setViewportHeight(event.nativeEvent.layout.height);
           edgeHandlers.onLayout(event);
@@ -67,7 +72,9 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
         scrollEventThrottle={16}
       >
         <View ref={contentRef} collapsable={false} className={`grow ${className}`}>
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <RevealContext value={reveal}>
+            <ContentHeightContext value={contentHeight}>{children}</ContentHeightContext>
+          </RevealContext>
         </View>
       </ScrollView>
     </ScrollDividers>
@@ -76,12 +83,16 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
 
 interface RevealProps {
   isActive?: boolean;
+  /** Also scrolls when other content changes height and so moves `children`. */
+  isPinned?: boolean;
   children: ReactNode;
   className?: string;
 }
 
 /** While isActive, scrolls the enclosing ScrollArea so that all of `children` is visible. */
-export function Reveal({ isActive = true, children, className }: RevealProps): ReactElement {
+export function Reveal(props: RevealProps): ReactElement {
+  const { isActive = true, isPinned = false, children, className } = props;
+  const contentHeight = useContext(ContentHeightContext);
   const reveal = useContext(RevealContext);
   const viewRef = useRef<ViewInstance>(null);
   const [size, onLayout] = useMeasuredSize();
@@ -91,6 +102,12 @@ export function Reveal({ isActive = true, children, className }: RevealProps): R
       reveal?.(viewRef.current);
     }
   }, [isActive, reveal, size]);
+
+  useEffect(() => {
+    if (isPinned && viewRef.current) {
+      reveal?.(viewRef.current);
+    }
+  }, [contentHeight, isPinned, reveal]);
 
   return (
     <View ref={viewRef} className={className} onLayout={onLayout}>

@@ -85,7 +85,7 @@ test.each([
   ['endedAt', parseTimeOfDay('19:00'), 'The end must be after the start.'],
   ['pausedMinutes', '46', 'The pause leaves no played time.'],
   ['pausedMinutes', '1.5', 'Enter whole minutes.'],
-  ['frames', '1000', 'Enter a number from 0 to 999.'],
+  ['frames', '1000', 'Enter 0 to 999.'],
 ])('%s=%j gets the message %j at that field', (field, value, message) => {
   expect(parseBillForm({ [field]: value }).error.issues).toMatchObject([
     { path: [field], message },

@@ -53,7 +53,7 @@ const BILL_ERROR_FIELDS: ErrorFields = {
 };
 
 const pausedMinutesSchema = createCountSchema(Number.MAX_SAFE_INTEGER, 'Enter whole minutes.');
-const framesSchema = createCountSchema(MAX_FRAMES, `Enter a number from 0 to ${MAX_FRAMES}.`);
+const framesSchema = createCountSchema(MAX_FRAMES, `Enter 0 to ${MAX_FRAMES}.`);
 
 export const playerFormSchema = z.object({ playerName: playerNameSchema });
 

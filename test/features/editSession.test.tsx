@@ -118,7 +118,7 @@ test('1000 frames are refused', async () => {
   await fillField('Frames', '1000');
   await tap('Save');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter a number from 0 to 999.');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter 0 to 999.');
 });
 
 test('Close asks before it drops a changed time', async () => {

@@ -29,7 +29,7 @@ test('a tile with a short label keeps its full accessible name', async () => {
 test('the rounding options have short labels', async () => {
   await openScreen('Settings');
 
-  expect(listControlNames(/^(Exact|Next)/, 'radio')).toEqual(['Exact', 'Next 5', 'Next 15']);
+  expect(listControlNames(/ min$/, 'radio')).toEqual(['1 min', '5 min', '15 min']);
 });
 
 test.each([

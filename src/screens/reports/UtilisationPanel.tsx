@@ -84,7 +84,7 @@ export function UtilisationPanel({ report }: { report: Report }): ReactElement {
       {!hasOpeningHours(openingHours) && (
         <Banner
           tone="info"
-          message={'No opening hours set,\nso 24\u00a0hours a day is assumed.'}
+          message={'No opening hours set, so 24\u00a0hours a day is\u00a0assumed.'}
           action={{
             label: 'Set opening hours',
             onPress: () => navigation.navigate('Main', { screen: 'Settings' }),

@@ -55,7 +55,7 @@ function TargetList({ session, onSelect }: TargetListProps): ReactElement {
       <EmptyState
         picture={<EmptyStateIcon glyph={ArrowLeftRight} />}
         title={`No ${session.tableType} table is\u00a0free.`}
-        message="A session cannot change table type."
+        message="Try again when another game ends."
       />
     );
   }

@@ -14,12 +14,13 @@ import { SaveError } from './SaveError';
 const EXAMPLE_PLAYED_MS = 45 * MINUTE_MS + 10 * SECOND_MS;
 
 const LABELS = { 1: 'Exact minute', 5: 'Next 5 min', 15: 'Next 15 min' };
-const SHORT_LABELS = { 1: 'Exact', 5: 'Next 5', 15: 'Next 15' };
+const SHORT_LABELS = { 1: '1 min', 5: '5 min', 15: '15 min' };
 
 export function RoundingSection(): ReactElement {
   const { roundingMinutes } = useSettings();
   const { isNarrow, isStacked } = useLayout();
-  const labels = isNarrow && !isStacked ? SHORT_LABELS : LABELS;
+  const hasShortLabels = isNarrow && !isStacked;
+  const labels = hasShortLabels ? SHORT_LABELS : LABELS;
   const mutation = useUpdateSettingsMutation();
   const requestedMinutes = mutation.variables?.roundingMinutes ?? roundingMinutes;
   const { billedMinutes } = calculateCharge({
@@ -31,6 +32,7 @@ export function RoundingSection(): ReactElement {
     <Section title="Billing rounding">
       <Panel className="px-4 py-3">
         <Field
+          label={hasShortLabels ? 'Round up to the next' : undefined}
           hint={`${formatDuration(EXAMPLE_PLAYED_MS)} is billed as ${billedMinutes}\u00a0min.`}
         >
           <SegmentedControl
@@ -44,7 +46,7 @@ export function RoundingSection(): ReactElement {
           />
         </Field>
       </Panel>
-      <SaveError mutation={mutation} retryLabel={`Save “${labels[requestedMinutes]}”`} />
+      <SaveError mutation={mutation} retryLabel={`Save rounding to ${requestedMinutes} min`} />
     </Section>
   );
 }

@@ -74,13 +74,15 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
       color: owedMinor > 0 ? 'danger' : 'text',
     },
   ];
-  const linkClass = isStacked ? 'mx-3.5 border-t py-2' : 'my-1.5 border-l pl-2.5 pr-1';
+  const linkClass = isStacked
+    ? 'mx-3.5 border-t py-2'
+    : `border-l pl-2.5 pr-1 ${isWide ? 'my-[3px]' : 'my-1.5'}`;
 
   return (
     <Panel className={isStacked ? '' : 'flex-row pr-1.5'}>
       <View
         accessible
-        className="justify-center py-1.5 pl-3.5 pr-1"
+        className={`justify-center pl-3.5 pr-1 ${isStacked ? 'py-2' : ''}`}
         style={!isStacked && getColumnStyle(inUse, isWide)}
       >
         <Figure {...inUse} />

@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -19,17 +19,18 @@ import { SessionTitle } from './SessionTitle';
 
 /** A longer title takes the full width of the row, with a line for each name. */
 const MAX_INLINE_TITLE_LENGTH = 30;
+/** In a narrower window, the times of an owed row do not fit beside a long amount. */
+const MIN_LONG_AMOUNT_ROW_WIDTH = 360;
 
-/** Returns the time of the start or payment, and the duration. */
-function describeTimes(session: SessionListItem, formatter: Formatter, today: number): string[] {
+function describeTimes(session: SessionListItem, formatter: Formatter, today: number): string {
   const { startedAt, paidAt } = session;
   const playedMinutes = Math.max(1, Math.ceil(getPlayedMs(session) / MINUTE_MS));
   const duration = preventLineBreaks(formatDuration(playedMinutes * MINUTE_MS));
   if (paidAt === null) {
-    return [`${formatRelativeDate(startedAt, today)} ${formatter.formatTime(startedAt)}`, duration];
+    return `${formatRelativeDate(startedAt, today)} ${formatter.formatTime(startedAt)} · ${duration}`;
   }
   const playedOn = isSameDay(startedAt, paidAt) ? '' : ` on ${formatDate(startedAt, today)}`;
-  return [`Paid ${formatter.formatTimestamp(paidAt, today)}`, duration + playedOn];
+  return `Paid ${formatter.formatTimestamp(paidAt, today)} · ${duration}${playedOn}`;
 }
 
 interface SessionRowProps {
@@ -42,17 +43,19 @@ interface SessionRowProps {
 export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps): ReactElement {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
-  const { isNarrow, isStacked, isWide } = useLayout();
+  const { isNarrow, isStacked: isTextLarge, isWide } = useLayout();
+  const { width } = useWindowDimensions();
+  const isOwed = session.status === 'owed';
+  const isStacked = isTextLarge || (isOwed && hasLongAmount && width < MIN_LONG_AMOUNT_ROW_WIDTH);
   const { playerName, tableName, note } = session;
   const isTitleLong = (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
   const hasTitleRow = isTitleLong && !isStacked && !isWide;
   const times = describeTimes(session, formatter, useToday());
   const amount = formatter.formatMoney(getAmountDueMinor(session));
   const title = [playerName, tableName].filter(Boolean).join(', ');
-  const isOwed = session.status === 'owed';
   const hasRoom = isWide || (!isNarrow && !hasLongAmount);
   const isInline = isStacked || (isOwed && hasRoom);
-  const sessionTitle = <SessionTitle session={session} isMultiline={isStacked || isTitleLong} />;
+  const sessionTitle = <SessionTitle session={session} isMultiline={isTextLarge || isTitleLong} />;
   const openDetail = (): void => navigation.navigate('SessionDetail', { sessionId: session.id });
 
   return (
@@ -72,13 +75,13 @@ export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps
       )}
       <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
         <Touchable
-          aria-label={[title, times.join(' · '), amount, note].filter(Boolean).join(', ')}
+          aria-label={[title, times, amount, note].filter(Boolean).join(', ')}
           onPress={openDetail}
           className={`min-h-[64px] gap-px self-stretch pt-3 ${isStacked ? '' : 'flex-1 pb-3'}`}
         >
           {!hasTitleRow && sessionTitle}
           <Text variant="caption" color="textMuted">
-            {times.join(isOwed && isNarrow && hasLongAmount ? '\n' : ' · ')}
+            {times}
           </Text>
           {note !== '' && (
             <Text variant="caption" numberOfLines={2}>
