@@ -78,6 +78,7 @@ const SAMPLE_STATES = {
   'edit-session-invalid-frames': [...OWED_DETAIL, 'Edit', fill('Frames', '1000')],
   'edit-session-failed-write': [failWrites, ...OWED_DETAIL, 'Edit', fill('Frames', '3'), 'Save'],
   settled: SETTLED,
+  'settled-yesterday': [...SETTLED, tapRadio('Yesterday')],
   'settled-no-match': [
     ...SETTLED,
     tapRadio('Pick dates'),

@@ -44,8 +44,3 @@ export function isolateText(text: string): string {
   }
   return `${LEFT_TO_RIGHT_MARK}${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}${LEFT_TO_RIGHT_MARK}`;
 }
-
-/** Replaces spaces with no-break spaces, so that `text` stays on one line. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', NO_BREAK_SPACE);
-}

@@ -122,7 +122,7 @@ describe('Delete all data', () => {
 
   test('the dialog names what will go', () => {
     expect(screen.getByText(/^This removes/)).toHaveTextContent(
-      'This removes 1 table, 2 sessions (1 still running) and your settings, including €9.20 still owed. It cannot be undone.',
+      'This removes everything: • 1 table and your settings • 2 sessions (1 running) • €9.20 still owed It cannot be undone.',
     );
   });
 

@@ -103,7 +103,7 @@ describe('with payments today, yesterday and on 5 January', () => {
 
     expect(listRows()).toEqual([
       'Table 1, Paid 00:00 · 10 min on Sat 2 Jan, £2.00',
-      'Table 1, Paid Yesterday 23:59 · 20 min, £4.00',
+      'Table 1, Paid yesterday 23:59 · 20 min, £4.00',
       'Table 1, Paid Tue 5 Jan 13:00 · 40 min, £8.00',
     ]);
   });

@@ -108,7 +108,7 @@ describe('Settings', () => {
     await tap('Next 5 min', 'radio');
 
     endFailures();
-    await tap('Save rounding to 5 min');
+    await tap('Set rounding to 5 min');
 
     expect(selectFirstColumn(database, 'SELECT roundingMinutes FROM settings')).toEqual([5]);
   });

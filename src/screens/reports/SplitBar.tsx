@@ -67,7 +67,7 @@ export function SplitBar({
         {shares.map(({ name, value, color, percent }) => (
           <View key={name} className={name === 'Pool' ? 'ml-auto items-end' : ''}>
             <Text variant="bodyStrong" color={color}>{`${name} ${percent}`}</Text>
-            <Text variant="caption" color="textMuted" isTabular>
+            <Text variant="captionStrong" isTabular>
               {value}
             </Text>
           </View>

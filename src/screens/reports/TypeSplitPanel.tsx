@@ -8,7 +8,7 @@ import { SplitBar } from './SplitBar';
 export function TypeSplitPanel({ report }: { report: Report }): ReactElement {
   const { formatInteger, formatMoney } = useFormatter();
   return (
-    <Panel className="gap-3 p-4">
+    <Panel className="gap-4 p-4">
       <Text role="heading" variant="heading">
         Snooker and pool
       </Text>

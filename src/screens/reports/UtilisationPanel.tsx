@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
@@ -9,6 +9,8 @@ import type { Report, ReportTable } from '../../domain/report';
 import { formatPercent } from '../../domain/reportFormat';
 import { isolateText } from '../../domain/text';
 import { useSettings } from '../../queries/settings';
+import { estimateTextWidth } from '../../theme/textWidth';
+import { fontSizes } from '../../theme/tokens';
 import { useStackNavigation } from '../routes';
 
 /** One longer name puts every name above its bar, so that all bars keep the same scale. */
@@ -20,10 +22,11 @@ function getRowName(table: ReportTable): string {
 
 interface UtilisationRowProps {
   table: ReportTable;
+  nameWidth: number;
   isStacked: boolean;
 }
 
-function UtilisationRow({ table, isStacked }: UtilisationRowProps): ReactElement {
+function UtilisationRow({ table, nameWidth, isStacked }: UtilisationRowProps): ReactElement {
   const name = getRowName(table);
   const percent = formatPercent(table.utilisationPercent);
   return (
@@ -33,14 +36,19 @@ function UtilisationRow({ table, isStacked }: UtilisationRowProps): ReactElement
       aria-label={`${name} ${percent}`}
       className={isStacked ? '' : 'flex-row items-center gap-2'}
     >
-      <Text color={table.retired ? 'textMuted' : 'text'} className={isStacked ? '' : 'w-[38%]'}>
+      <Text
+        color={table.retired ? 'textMuted' : 'text'}
+        className={isStacked ? '' : 'max-w-[38%]'}
+        style={!isStacked && { width: nameWidth }}
+      >
         {name}
       </Text>
       <View className={`flex-row items-center gap-2 ${isStacked ? '' : 'flex-1'}`}>
         <View className="h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceMuted">
           <View
-            className={`h-full rounded-full ${table.utilisationPercent ? 'min-w-2.5' : ''} ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}
-            style={{ width: `${table.utilisationPercent ?? 0}%` }}
+            className={`absolute h-full w-full rounded-full ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}
+            // A full-width fill, shifted left, keeps its rounded end at the smallest values.
+            style={{ right: `${100 - (table.utilisationPercent ?? 0)}%` }}
           />
         </View>
         <Text variant="bodyStrong" isTabular className="min-w-11 text-right">
@@ -59,6 +67,10 @@ export function UtilisationPanel({ report }: { report: Report }): ReactElement {
     (table) => getRowName(table).length > MAX_INLINE_NAME_LENGTH,
   );
   const isStacked = layout.isStacked || (hasLongName && !layout.isWide);
+  const fontSize = fontSizes[15].size * useWindowDimensions().fontScale;
+  const nameWidth = Math.max(
+    ...report.tables.map((table) => estimateTextWidth(getRowName(table), fontSize)),
+  );
   const overall = formatPercent(report.overallUtilisationPercent);
   return (
     <Panel className="gap-3 p-4">
@@ -79,7 +91,7 @@ export function UtilisationPanel({ report }: { report: Report }): ReactElement {
         </View>
       </View>
       {report.tables.map((table) => (
-        <UtilisationRow key={table.id} table={table} isStacked={isStacked} />
+        <UtilisationRow key={table.id} table={table} nameWidth={nameWidth} isStacked={isStacked} />
       ))}
       {!hasOpeningHours(openingHours) && (
         <Banner

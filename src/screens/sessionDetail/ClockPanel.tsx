@@ -11,13 +11,19 @@ import { LiveScoreboard } from '../shared/LiveScoreboard';
 import { TypeAndRate } from '../shared/TypeAndRate';
 import { useLiveCharge } from '../shared/useLiveCharge';
 
+/** On a narrow screen, a longer charge goes below its label to keep a large font. */
+const MAX_INLINE_CHARGE_LENGTH = 10;
+
 function LiveCharge({ session }: { session: RunningSession }): ReactElement {
-  const { isStacked } = useLayout();
+  const layout = useLayout();
+  const charge = useLiveCharge(session);
+  const isStacked =
+    layout.isStacked || (layout.isNarrow && charge.length > MAX_INLINE_CHARGE_LENGTH);
   return (
     <View accessible className={isStacked ? '' : 'flex-row items-center gap-2'}>
       <Text color="onFelt">Charge so far</Text>
       <FittedAmount
-        text={useLiveCharge(session)}
+        text={charge}
         fontSize={30}
         color="onFelt"
         isRightAligned={!isStacked}

@@ -1,11 +1,11 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState, EmptyStateIcon } from '../../components/EmptyState';
 import { RowPanel } from '../../components/Panel';
 import { Sheet } from '../../components/Sheet';
-import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { RunningSession } from '../../domain/session';
 import type { Table } from '../../domain/table';
@@ -39,6 +39,17 @@ function RateChoice({ session, table, onChoose }: RateChoiceProps): ReactElement
   );
 }
 
+/** Looks like a button, inside a row that is pressable as a whole. */
+function MoveLabel(): ReactElement {
+  return (
+    <View className="min-h-11 justify-center rounded-button bg-primaryMuted px-3">
+      <Text variant="bodyStrong" color="primary">
+        Move
+      </Text>
+    </View>
+  );
+}
+
 interface TargetListProps {
   session: RunningSession;
   onSelect: (table: Table) => void;
@@ -68,7 +79,7 @@ function TargetList({ session, onSelect }: TargetListProps): ReactElement {
             key={table.id}
             table={table}
             onPress={() => onSelect(table)}
-            trailing={<Tag tone="primary" label="Move" />}
+            trailing={<MoveLabel />}
           />
         ))}
       </RowPanel>

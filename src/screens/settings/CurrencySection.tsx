@@ -28,15 +28,15 @@ function SettingRow({ label, children }: { label: string; children: ReactElement
   const { isStacked } = useLayout();
   return (
     <View className={isStacked ? 'py-3' : 'flex-row justify-between gap-3 py-3'}>
-      <Text className="py-3.5">{label}</Text>
-      <View className={isStacked ? '' : 'w-[68%] max-w-64'}>{children}</View>
+      <Text className="py-[15.5px]">{label}</Text>
+      <View className={isStacked ? '' : 'w-[68%] max-w-64 justify-center'}>{children}</View>
     </View>
   );
 }
 
 function LockedValue({ text }: { text: string }): ReactElement {
   return (
-    <View className="min-h-12 flex-row items-center justify-between gap-2 rounded-button bg-background px-3.5">
+    <View className="min-h-[52px] flex-row items-center justify-between gap-2 rounded-button bg-background px-3.5">
       <Text variant="large" color="textMuted" className="shrink">
         {text}
       </Text>

@@ -4,7 +4,6 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { isDeleteConfirmation } from '../../domain/settingsForm';
-import { preventLineBreaks } from '../../domain/text';
 import {
   useDataSummaryQuery,
   useDeleteAllDataMutation,
@@ -22,21 +21,20 @@ export function DeleteAllDialog({ onDeleted, onClose }: DeleteAllDialogProps): R
   const mutation = useDeleteAllDataMutation();
   const form = useForm({ defaultValues: { confirmation: '' } });
   const confirmation = useWatch({ control: form.control, name: 'confirmation' });
-  const tables = preventLineBreaks(formatCount(tableCount, 'table'));
-  const sessions = preventLineBreaks(formatCount(sessionCount, 'session'));
-  const running =
-    runningCount > 0 ? ` ${preventLineBreaks(`(${runningCount} still running)`)}` : '';
+  const running = runningCount > 0 ? ` (${runningCount} running)` : '';
 
   const message = (
     <>
-      {`This removes ${tables}, ${sessions}${running} and your settings`}
+      This removes everything:
+      {`\n• ${formatCount(tableCount, 'table')} and your settings`}
+      {`\n• ${formatCount(sessionCount, 'session')}${running}`}
       {owedMinor > 0 && (
-        <>
-          , including{' '}
-          <Text variant="bodyStrong" color="danger">{`${formatMoney(owedMinor)} still owed`}</Text>
-        </>
+        <Text
+          variant="bodyStrong"
+          color="danger"
+        >{`\n• ${formatMoney(owedMinor)} still owed`}</Text>
       )}
-      . It cannot be undone.
+      {'\nIt cannot be undone.'}
     </>
   );
 

@@ -46,7 +46,7 @@ export function RoundingSection(): ReactElement {
           />
         </Field>
       </Panel>
-      <SaveError mutation={mutation} retryLabel={`Save rounding to ${requestedMinutes} min`} />
+      <SaveError mutation={mutation} retryLabel={`Set rounding to ${requestedMinutes} min`} />
     </Section>
   );
 }

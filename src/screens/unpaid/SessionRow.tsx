@@ -1,7 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLayout } from '../../components/useLayout';
@@ -9,28 +8,32 @@ import type { SessionListItem } from '../../domain/ledger';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { Formatter } from '../../domain/formatter';
 import { getPlayedMs } from '../../domain/sessionClock';
-import { isolateText, preventLineBreaks } from '../../domain/text';
+import { isolateText, NO_BREAK_SPACE } from '../../domain/text';
 import { MINUTE_MS } from '../../domain/time';
 import { formatDate, formatDuration, formatRelativeDate } from '../../domain/timeFormat';
 import { useFormatter } from '../../queries/settings';
 import { useToday } from '../../queries/useCurrentTime';
 import { useStackNavigation } from '../routes';
+import { RowAction } from './RowAction';
 import { SessionTitle } from './SessionTitle';
 
 /** A longer title takes the full width of the row, with a line for each name. */
 const MAX_INLINE_TITLE_LENGTH = 30;
 /** In a narrower window, the times of an owed row do not fit beside a long amount. */
 const MIN_LONG_AMOUNT_ROW_WIDTH = 360;
+/** On a narrow screen, longer times put the duration on its own line. */
+const MAX_NARROW_TIMES_LENGTH = 28;
 
 function describeTimes(session: SessionListItem, formatter: Formatter, today: number): string {
   const { startedAt, paidAt } = session;
   const playedMinutes = Math.max(1, Math.ceil(getPlayedMs(session) / MINUTE_MS));
-  const duration = preventLineBreaks(formatDuration(playedMinutes * MINUTE_MS));
+  const duration = formatDuration(playedMinutes * MINUTE_MS).replaceAll(' ', NO_BREAK_SPACE);
   if (paidAt === null) {
     return `${formatRelativeDate(startedAt, today)} ${formatter.formatTime(startedAt)} · ${duration}`;
   }
   const playedOn = isSameDay(startedAt, paidAt) ? '' : ` on ${formatDate(startedAt, today)}`;
-  return `Paid ${formatter.formatTimestamp(paidAt, today)} · ${duration}${playedOn}`;
+  const paidTime = formatter.formatTimestamp(paidAt, today).replace('Yesterday', 'yesterday');
+  return `Paid ${paidTime} · ${duration}${playedOn}`;
 }
 
 interface SessionRowProps {
@@ -51,6 +54,7 @@ export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps
   const isTitleLong = (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
   const hasTitleRow = isTitleLong && !isStacked && !isWide;
   const times = describeTimes(session, formatter, useToday());
+  const areTimesLong = isNarrow && !isStacked && times.length > MAX_NARROW_TIMES_LENGTH;
   const amount = formatter.formatMoney(getAmountDueMinor(session));
   const title = [playerName, tableName].filter(Boolean).join(', ');
   const hasRoom = isWide || (!isNarrow && !hasLongAmount);
@@ -81,7 +85,7 @@ export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps
         >
           {!hasTitleRow && sessionTitle}
           <Text variant="caption" color="textMuted">
-            {times}
+            {areTimesLong ? times.replace(' · ', '\n') : times}
           </Text>
           {note !== '' && (
             <Text variant="caption" numberOfLines={2}>
@@ -89,38 +93,13 @@ export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps
             </Text>
           )}
         </Touchable>
-        <View
-          className={
-            isInline
-              ? 'flex-row flex-wrap items-center justify-end gap-x-2.5 py-2'
-              : 'items-end self-start pt-[11px]'
-          }
-        >
-          <Text aria-hidden variant="largeStrong" isTabular>
-            {amount}
-          </Text>
-          {isOwed ? (
-            <Button
-              variant="tonal"
-              isCompact
-              label="Settle"
-              hint={title}
-              onPress={onAction}
-              className={isInline ? '' : 'mb-2.5 mt-1'}
-            />
-          ) : (
-            <Touchable
-              aria-label="Mark unpaid"
-              accessibilityHint={title}
-              onPress={onAction}
-              className={`min-h-11 justify-center ${isInline ? '' : '-mt-3'}`}
-            >
-              <Text variant="captionStrong" color="primary">
-                Mark unpaid
-              </Text>
-            </Touchable>
-          )}
-        </View>
+        <RowAction
+          amount={amount}
+          title={title}
+          isOwed={isOwed}
+          isInline={isInline}
+          onAction={onAction}
+        />
       </View>
     </>
   );
