@@ -49,6 +49,7 @@ const SAMPLE_STATES = {
   'detail-running': DETAIL,
   'detail-paused': [/^Table 4,/],
   'detail-clock-changed': [setTime('2027-01-09T19:40:00Z'), ...DETAIL],
+  'detail-paused-clock-changed': [setTime('2027-01-09T20:20:00Z'), /^Table 4,/],
   'detail-start': [...DETAIL, /^Started/, pickTime(/^Start time/, '21:30')],
   'detail-player': [...DETAIL, /^Player/, fill('Player', 's')],
   'detail-move': [/^Pool 1,/, 'Move table'],

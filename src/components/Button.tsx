@@ -42,7 +42,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { className: variantClass, color } = VARIANTS[variant];
-  const { isStacked } = useLayout();
+  const maxLineCount = useLayout().isStacked ? 2 : 1;
   const textVariant = isCompact ? 'bodyStrong' : 'largeStrong';
   const sizeClass = isCompact
     ? 'min-h-11 px-3 py-1'
@@ -61,7 +61,7 @@ export function Button({
       <Text
         variant={textVariant}
         color={color}
-        numberOfLines={amount && !isStacked ? 1 : undefined}
+        numberOfLines={amount ? maxLineCount : undefined}
         className="shrink text-center"
       >
         {label}

@@ -53,6 +53,12 @@ describe('paused at 19:30, now 19:45', () => {
     expect(getDetailRow('Paused earlier')).toHaveTextContent('Paused earlier15 min');
   });
 
+  test('a clock between the start and the pause gets a warning about the pause', async () => {
+    await app.setTime(parseTimeOfDay('19:15'));
+
+    expect(screen.getByText(/^The clock is now behind this session’s pause/)).toBeOnTheScreen();
+  });
+
   test('the pause survives a restart', async () => {
     await app.closeApp();
     await renderApp({ database, time: parseTimeOfDay('21:00') });

@@ -15,6 +15,7 @@ import { useStackNavigation } from '../routes';
 
 /** One longer name puts every name above its bar, so that all bars keep the same scale. */
 const MAX_INLINE_NAME_LENGTH = 13;
+const PERCENT_WIDTH = 44;
 
 function getRowName(table: ReportTable): string {
   return isolateText(table.name) + (table.retired ? ' (retired)' : '');
@@ -27,6 +28,7 @@ interface UtilisationRowProps {
 }
 
 function UtilisationRow({ table, nameWidth, isStacked }: UtilisationRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const name = getRowName(table);
   const percent = formatPercent(table.utilisationPercent);
   return (
@@ -44,14 +46,18 @@ function UtilisationRow({ table, nameWidth, isStacked }: UtilisationRowProps): R
         {name}
       </Text>
       <View className={`flex-row items-center gap-2 ${isStacked ? '' : 'flex-1'}`}>
-        <View className="h-2.5 flex-1 overflow-hidden rounded-full bg-surfaceMuted">
+        <View className="h-2.5 flex-1 overflow-hidden rounded-[3px] bg-surfaceMuted">
           <View
-            className={`absolute h-full w-full rounded-full ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}
-            // A full-width fill, shifted left, keeps its rounded end at the smallest values.
-            style={{ right: `${100 - (table.utilisationPercent ?? 0)}%` }}
+            className={`h-full rounded-r-[3px] ${table.type === 'snooker' ? 'bg-chartSnooker' : 'bg-chartPool'}`}
+            style={{ width: `${table.utilisationPercent ?? 0}%` }}
           />
         </View>
-        <Text variant="bodyStrong" isTabular className="min-w-11 text-right">
+        <Text
+          variant="bodyStrong"
+          isTabular
+          className="text-right"
+          style={{ minWidth: PERCENT_WIDTH * fontScale }}
+        >
           {percent}
         </Text>
       </View>

@@ -9,14 +9,18 @@ interface TypeAndRateProps {
   type: TableType;
   rateMinor: number;
   isLarge?: boolean;
+  /** Puts the rate below the badge. */
+  isStacked?: boolean;
 }
 
 /** The type badge and hourly rate, on felt. */
-export function TypeAndRate({ type, rateMinor, isLarge = false }: TypeAndRateProps): ReactElement {
+export function TypeAndRate(props: TypeAndRateProps): ReactElement {
+  const { type, rateMinor, isLarge = false, isStacked = false } = props;
   const { formatRate } = useFormatter();
   const variant = isLarge ? 'bodyMedium' : 'small';
+  const rowClass = `shrink flex-row flex-wrap items-center ${isLarge ? 'gap-x-2' : 'gap-x-1'}`;
   return (
-    <View className={`shrink flex-row flex-wrap items-center ${isLarge ? 'gap-x-2' : 'gap-x-1'}`}>
+    <View className={isStacked ? 'items-start gap-1' : rowClass}>
       <View
         className={`flex-row items-center gap-1 rounded-full bg-feltShadow py-px ${isLarge ? 'pl-1.5 pr-2.5' : 'pl-1 pr-1.5'}`}
       >

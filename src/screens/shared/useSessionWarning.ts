@@ -4,10 +4,14 @@ import { isClockBehind, isLongRunning } from '../../domain/sessionClock';
 import { useCurrentTime } from '../../queries/useCurrentTime';
 
 const WARNINGS = {
-  clockBehind: {
+  clockBehindStart: {
     message: CLOCK_CHANGED_MESSAGE,
     detail:
       'The clock is now behind this session’s start. Set the clock, or change the start\u00a0time.',
+  },
+  clockBehindPause: {
+    message: CLOCK_CHANGED_MESSAGE,
+    detail: 'The clock is now behind this session’s pause. Set the device to the right\u00a0time.',
   },
   longRunning: {
     message: 'Still playing?',
@@ -21,7 +25,9 @@ export function useSessionWarning(
 ): { message: string; detail: string } | null {
   const warningName = useCurrentTime((currentTime) => {
     if (isClockBehind(session, currentTime)) {
-      return 'clockBehind';
+      return session.pausedAt === null && session.pausedMs === 0
+        ? 'clockBehindStart'
+        : 'clockBehindPause';
     }
     return isLongRunning(session, currentTime) ? 'longRunning' : null;
   });

@@ -12,9 +12,10 @@ interface CardHeaderProps {
   name: string;
   type: TableType;
   rateMinor: number;
+  isStacked: boolean;
 }
 
-export function CardHeader({ name, type, rateMinor }: CardHeaderProps): ReactElement {
+export function CardHeader({ name, type, rateMinor, isStacked }: CardHeaderProps): ReactElement {
   return (
     <View className="gap-0.5">
       <Text
@@ -23,7 +24,7 @@ export function CardHeader({ name, type, rateMinor }: CardHeaderProps): ReactEle
       >
         {isolateText(name)}
       </Text>
-      <TypeAndRate type={type} rateMinor={rateMinor} />
+      <TypeAndRate type={type} rateMinor={rateMinor} isStacked={isStacked} />
     </View>
   );
 }

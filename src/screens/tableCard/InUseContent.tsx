@@ -14,10 +14,7 @@ import { LiveScoreboard } from '../shared/LiveScoreboard';
 import { useLiveCharge } from '../shared/useLiveCharge';
 import { useSessionWarning } from '../shared/useSessionWarning';
 import { CardHeader } from './CardHeader';
-import { getCardPaddingClass, isLargeCard, type CardActions } from './cardLayout';
-
-/** With a longer rate the pill of a small card has its own row from the start, not once it grows. */
-const MAX_INLINE_PILL_RATE_LENGTH = 10;
+import { getCardPaddingClass, isLargeCard, isStackedCard, type CardActions } from './cardLayout';
 
 interface InUseContentProps {
   tableName: string;
@@ -40,7 +37,7 @@ export function InUseContent(props: InUseContentProps): ReactElement {
   const frames = formatCount(session.frames, 'frame');
   const type = TABLE_TYPE_LABELS[session.tableType];
   const rate = formatRate(session.rateMinor);
-  const hasPillRow = !isLargeCard(width) && rate.length > MAX_INLINE_PILL_RATE_LENGTH;
+  const isStacked = isStackedCard(width, rate);
   const sentence = [tableName, type, rate, status, duration, frames, charge, warning];
   const pressProps = {
     disabled: !actions,
@@ -63,7 +60,12 @@ export function InUseContent(props: InUseContentProps): ReactElement {
         aria-label={sentence.filter(Boolean).join(', ')}
         className="grow gap-1"
       >
-        <CardHeader name={tableName} type={session.tableType} rateMinor={session.rateMinor} />
+        <CardHeader
+          name={tableName}
+          type={session.tableType}
+          rateMinor={session.rateMinor}
+          isStacked={isStacked}
+        />
         {/* The spare height goes here, so that the scoreboards of a row of cards are level. */}
         <View className="grow justify-end gap-1">
           {warning && (
@@ -80,10 +82,7 @@ export function InUseContent(props: InUseContentProps): ReactElement {
       </Touchable>
       <View className="flex-row flex-wrap items-center justify-between gap-y-1.5">
         {/* The status takes the spare width, so the pill widens only on a line of its own. */}
-        <View
-          aria-hidden
-          className={hasPillRow ? 'w-full flex-row justify-between' : 'grow-[1000]'}
-        >
+        <View aria-hidden className={isStacked ? 'w-full flex-row justify-between' : 'grow-[1000]'}>
           <Text variant="smallStrong" color={isPaused ? 'onFelt' : 'scoreboardDigit'}>
             {status}
           </Text>

@@ -13,3 +13,10 @@ export function getCardPaddingClass(cardWidth: number): string {
 export function isLargeCard(cardWidth: number): boolean {
   return cardWidth >= 220;
 }
+
+const MAX_INLINE_RATE_LENGTH = 10;
+
+/** A small card with a long rateText gives the rate and the charge pill a row each. */
+export function isStackedCard(cardWidth: number, rateText: string): boolean {
+  return !isLargeCard(cardWidth) && rateText.length > MAX_INLINE_RATE_LENGTH;
+}

@@ -17,7 +17,7 @@ import { useStackNavigation } from '../routes';
 import { RowAction } from './RowAction';
 import { SessionTitle } from './SessionTitle';
 
-/** A longer title takes the full width of the row, with a line for each name. */
+/** A longer title has a line for each name. */
 const MAX_INLINE_TITLE_LENGTH = 30;
 /** In a narrower window, the times of an owed row do not fit beside a long amount. */
 const MIN_LONG_AMOUNT_ROW_WIDTH = 360;
@@ -52,55 +52,37 @@ export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps
   const isStacked = isTextLarge || (isOwed && hasLongAmount && width < MIN_LONG_AMOUNT_ROW_WIDTH);
   const { playerName, tableName, note } = session;
   const isTitleLong = (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
-  const hasTitleRow = isTitleLong && !isStacked && !isWide;
   const times = describeTimes(session, formatter, useToday());
-  const areTimesLong = isNarrow && !isStacked && times.length > MAX_NARROW_TIMES_LENGTH;
+  const areTimesLong = isNarrow && times.length > MAX_NARROW_TIMES_LENGTH;
   const amount = formatter.formatMoney(getAmountDueMinor(session));
   const title = [playerName, tableName].filter(Boolean).join(', ');
   const hasRoom = isWide || (!isNarrow && !hasLongAmount);
   const isInline = isStacked || (isOwed && hasRoom);
-  const sessionTitle = <SessionTitle session={session} isMultiline={isTextLarge || isTitleLong} />;
-  const openDetail = (): void => navigation.navigate('SessionDetail', { sessionId: session.id });
 
   return (
-    <>
-      {hasTitleRow && (
-        // The control below has the whole label. This one only extends its touch area.
-        <Touchable
-          aria-hidden
-          role="none"
-          accessible={false}
-          tabIndex={-1}
-          onPress={openDetail}
-          className="-mb-2.5 gap-px pt-3"
-        >
-          {sessionTitle}
-        </Touchable>
-      )}
-      <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
-        <Touchable
-          aria-label={[title, times, amount, note].filter(Boolean).join(', ')}
-          onPress={openDetail}
-          className={`min-h-[64px] gap-px self-stretch pt-3 ${isStacked ? '' : 'flex-1 pb-3'}`}
-        >
-          {!hasTitleRow && sessionTitle}
-          <Text variant="caption" color="textMuted">
-            {areTimesLong ? times.replace(' · ', '\n') : times}
+    <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
+      <Touchable
+        aria-label={[title, times, amount, note].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+        className={`min-h-[64px] gap-px self-stretch pt-3 ${isStacked ? '' : 'flex-1 pb-3'}`}
+      >
+        <SessionTitle session={session} isMultiline={isTextLarge || isTitleLong} />
+        <Text variant="caption" color="textMuted">
+          {areTimesLong ? times.replace(' · ', '\n') : times}
+        </Text>
+        {note !== '' && (
+          <Text variant="caption" numberOfLines={2}>
+            {isolateText(note)}
           </Text>
-          {note !== '' && (
-            <Text variant="caption" numberOfLines={2}>
-              {isolateText(note)}
-            </Text>
-          )}
-        </Touchable>
-        <RowAction
-          amount={amount}
-          title={title}
-          isOwed={isOwed}
-          isInline={isInline}
-          onAction={onAction}
-        />
-      </View>
-    </>
+        )}
+      </Touchable>
+      <RowAction
+        amount={amount}
+        title={title}
+        isOwed={isOwed}
+        isInline={isInline}
+        onAction={onAction}
+      />
+    </View>
   );
 }
