@@ -93,3 +93,21 @@ test('the discount field stays in view when typing adds rows above it', async ({
   await expect(page.getByText('Table charge')).toBeAttached();
   await expect(page.getByRole('textbox', { name: 'Amount' })).toBeInViewport({ ratio: 1 });
 });
+
+test('a focused field that was scrolled away stays away when content grows', async ({
+  app,
+  page,
+}) => {
+  await app.open('sample');
+  await app.openScreen('Settings');
+  await app.failWrites();
+  await page.getByRole('textbox', { name: 'Symbol' }).focus();
+  const daySwitch = page.getByRole('switch', { name: 'Open on Sunday' });
+  await daySwitch.scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('top-divider').last()).toBeVisible();
+
+  // Unlike a click, this leaves the focus in the field, as a tap on a phone does.
+  await daySwitch.dispatchEvent('click');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useLayout } from './useLayout';
 
 export interface ChipProps extends Pick<TouchableProps, 'onPress' | 'role' | 'isRepeatable'> {
   label: string;
@@ -21,6 +22,7 @@ export function Chip({
   role = 'button',
   ...props
 }: ChipProps): ReactElement {
+  const { isWide } = useLayout();
   const color = isActive ? 'surface' : 'text';
   return (
     <Touchable
@@ -38,7 +40,7 @@ export function Chip({
           variant="bodyMedium"
           color={color}
           numberOfLines={value ? 1 : undefined}
-          className={value ? 'max-w-36' : 'shrink'}
+          className={value && !isWide ? 'max-w-36' : 'shrink'}
         >
           {label}
         </Text>

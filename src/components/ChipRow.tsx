@@ -56,7 +56,7 @@ export function ChipRow({ label, options, onEndReached }: ChipRowProps): ReactEl
       showsHorizontalScrollIndicator={false}
       onLayout={onLayout}
       onScroll={(event) => handleScroll(event.nativeEvent)}
-      scrollEventThrottle={100}
+      scrollEventThrottle={16}
     >
       <View ref={contentRef} collapsable={false} className="flex-row gap-2 px-4">
         {options.map(({ id, ...chipProps }) => (

@@ -32,7 +32,10 @@ export function DetailRow(props: DetailRowProps): ReactElement {
   );
   if (!onPress) {
     return (
-      <View accessible className={`min-h-11 ${ROW_CLASS} ${hasChevronGap ? 'pr-[26px]' : ''}`}>
+      <View
+        accessible
+        className={`${ROW_CLASS} ${hasChevronGap ? 'min-h-12 pr-[26px]' : 'min-h-11'}`}
+      >
         {content}
       </View>
     );

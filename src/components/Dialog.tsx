@@ -27,13 +27,13 @@ export function Dialog({ title, onDismiss, children, footer }: DialogProps): Rea
     <Overlay label={title} progress={progress} onDismiss={onDismiss}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Animated.View style={[styles.dialog, entryStyle]} onAccessibilityEscape={onDismiss}>
-          <ScrollArea className="gap-3 px-5">
+          <ScrollArea className="gap-3 px-5 pb-2">
             <Text role="heading" variant="heading">
               {title}
             </Text>
             {children}
           </ScrollArea>
-          {footer && <View className="gap-3 px-5 pt-5">{footer}</View>}
+          {footer && <View className="gap-3 px-5 pt-3">{footer}</View>}
         </Animated.View>
       </View>
     </Overlay>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Reveal } from './ScrollArea';
+import { Reveal } from './Reveal';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 

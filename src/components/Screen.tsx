@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { countCodePoints, normalizeName } from '../domain/text';
+import { countVisibleCharacters } from '../domain/text';
 import { MAX_CONTENT_WIDTH } from '../theme/layout';
 import { IconButton } from './IconButton';
 import { KeyboardArea } from './KeyboardArea';
@@ -43,7 +43,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isTitleLong =
     useWindowDimensions().width < MAX_CONTENT_WIDTH &&
-    countCodePoints(normalizeName(title)) > MAX_LARGE_TITLE_LENGTH;
+    countVisibleCharacters(title) > MAX_LARGE_TITLE_LENGTH;
 
   function navigate(): void {
     Keyboard.dismiss();

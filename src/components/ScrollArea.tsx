@@ -1,8 +1,5 @@
 import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
+  useMemo,
   useRef,
   useState,
   type ComponentRef,
@@ -10,17 +7,19 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View } from 'react-native';
+import { RevealContext, type RevealActions, type ViewInstance } from './Reveal';
 import { ScrollDividers } from './ScrollDividers';
-import { useMeasuredSize } from './useMeasuredSize';
 import { useScrollEdges } from './useScrollEdges';
 
-type ViewInstance = ComponentRef<typeof View>;
-
 const REVEAL_MARGIN = 8;
+/** The content of every ScrollArea ends with at least this much padding. */
 const MIN_END_PADDING = 8;
 
-const RevealContext = createContext<((view: ViewInstance) => void) | null>(null);
-const ContentHeightContext = createContext(0);
+interface PinnedView {
+  view: ViewInstance;
+  /** Within the content, when the view was last revealed. */
+  bounds?: { top: number; bottom: number };
+}
 
 interface ScrollAreaProps {
   children: ReactNode;
@@ -33,23 +32,46 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ViewInstance>(null);
   const offsetRef = useRef(0);
+  const pinnedRef = useRef<PinnedView | null>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
   const [edges, edgeHandlers] = useScrollEdges(MIN_END_PADDING);
 
-  const reveal = useCallback(
-    (view: ViewInstance) => {
+  const actions = useMemo((): RevealActions => {
+    function revealView(view: ViewInstance): void {
       if (!contentRef.current || viewportHeight === 0) {
         return;
       }
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        if (pinnedRef.current?.view === view) {
+          pinnedRef.current = { view, bounds: { top, bottom: top + height } };
+        }
         const minOffset = top + height + REVEAL_MARGIN - viewportHeight;
         const y = Math.min(top - REVEAL_MARGIN, Math.max(minOffset, offsetRef.current));
         scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
       });
-    },
-    [viewportHeight],
-  );
+    }
+
+    function pinView(view: ViewInstance): () => void {
+      pinnedRef.current = { view };
+      revealView(view);
+      return () => {
+        if (pinnedRef.current?.view === view) {
+          pinnedRef.current = null;
+        }
+      };
+    }
+
+    return { revealView, pinView };
+  }, [viewportHeight]);
+
+  /** A phone keeps a field focused after the user scrolls away, so an off-screen view is skipped. */
+  function followPinnedView(): void {
+    const { view, bounds } = pinnedRef.current ?? {};
+    const offset = offsetRef.current;
+    if (view && bounds && bounds.bottom > offset && bounds.top < offset + viewportHeight) {
+      actions.revealView(view);
+    }
+  }
 
   return (
     <ScrollDividers {...edges}>
@@ -58,7 +80,7 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
         contentContainerClassName="grow"
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(width, height) => {
-          setContentHeight(height);
+          followPinnedView();
           edgeHandlers.onContentSizeChange(width, height);
         }}
         onLayout={(event) => {
@@ -72,46 +94,9 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
         scrollEventThrottle={16}
       >
         <View ref={contentRef} collapsable={false} className={`grow ${className}`}>
-          <RevealContext value={reveal}>
-            <ContentHeightContext value={contentHeight}>{children}</ContentHeightContext>
-          </RevealContext>
+          <RevealContext value={actions}>{children}</RevealContext>
         </View>
       </ScrollView>
     </ScrollDividers>
-  );
-}
-
-interface RevealProps {
-  isActive?: boolean;
-  /** Also scrolls when other content changes height and so moves `children`. */
-  isPinned?: boolean;
-  children: ReactNode;
-  className?: string;
-}
-
-/** While isActive, scrolls the enclosing ScrollArea so that all of `children` is visible. */
-export function Reveal(props: RevealProps): ReactElement {
-  const { isActive = true, isPinned = false, children, className } = props;
-  const contentHeight = useContext(ContentHeightContext);
-  const reveal = useContext(RevealContext);
-  const viewRef = useRef<ViewInstance>(null);
-  const [size, onLayout] = useMeasuredSize();
-
-  useEffect(() => {
-    if (isActive && size && viewRef.current) {
-      reveal?.(viewRef.current);
-    }
-  }, [isActive, reveal, size]);
-
-  useEffect(() => {
-    if (isPinned && viewRef.current) {
-      reveal?.(viewRef.current);
-    }
-  }, [contentHeight, isPinned, reveal]);
-
-  return (
-    <View ref={viewRef} className={className} onLayout={onLayout}>
-      {children}
-    </View>
   );
 }

@@ -24,7 +24,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLengt
   accessory?: ReactNode;
 }
 
-/** On a phone, an unfocused field with a longer single line has a smaller font and no counter. */
+/** Where width is short, an unfocused field with a longer single line has a smaller font and no counter. */
 export const MAX_LARGE_TEXT_LENGTH = 20;
 
 function getBorderClass(isInvalid: boolean, isFocused: boolean): string {
@@ -48,12 +48,13 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { field, fieldState } = useController<Record<string, string>>({ name });
-  const { isStacked, isWide } = useLayout();
+  const { isNarrow, isStacked, isWide } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(normalizeNote(field.value));
   const isMultiline = inputProps.multiline === true;
   const isTooLong = length > (lengthLimit ?? Infinity);
-  const isCompact = !isMultiline && !isWide && !isFocused && length > MAX_LARGE_TEXT_LENGTH;
+  const isTight = isNarrow || (!isWide && icon !== undefined && lengthLimit !== undefined);
+  const isCompact = !isMultiline && isTight && !isFocused && length > MAX_LARGE_TEXT_LENGTH;
   const hasCounter = lengthLimit !== undefined && (!isCompact || isTooLong);
 
   function handleChangeText(text: string): void {

@@ -1,4 +1,10 @@
-import { getNameKey, isolateText, normalizeName, normalizeNote } from './text';
+import {
+  countVisibleCharacters,
+  getNameKey,
+  isolateText,
+  normalizeName,
+  normalizeNote,
+} from './text';
 
 test.each([
   [' Table  1 ', 'Table 1'],
@@ -44,4 +50,8 @@ test.each([
   ['דני', '\u200e\u2068דני\u2069\u200e'],
 ])('isolateText wraps %j only if it has right-to-left characters', (text, expectedText) => {
   expect(isolateText(text)).toBe(expectedText);
+});
+
+test('countVisibleCharacters leaves out the marks of isolateText', () => {
+  expect(countVisibleCharacters(isolateText('د.إ'))).toBe(3);
 });

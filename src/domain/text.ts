@@ -37,6 +37,11 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
+/** Leaves out the direction marks that isolateText adds. */
+export function countVisibleCharacters(text: string): number {
+  return countCodePoints(text.replace(INVISIBLE_CHARACTERS, ''));
+}
+
 /** Keeps right-to-left user text from reordering the text around it. */
 export function isolateText(text: string): string {
   if (!RIGHT_TO_LEFT_CHARACTER.test(text)) {

@@ -25,7 +25,14 @@ const TEXT_BACKGROUNDS = {
   chartPool: ['surface'],
   onFelt: ['feltFreeCenter', 'feltFreeEdge', 'feltInUseCenter', 'feltInUseEdge'],
   scoreboard: ['scoreboardDigit'],
-  scoreboardDigit: ['digitTileTop', 'digitTileBottom', 'feltInUseCenter', 'text', 'danger'],
+  scoreboardDigit: [
+    'digitTileTop',
+    'digitTileBottom',
+    'feltInUseCenter',
+    'text',
+    'danger',
+    'primary',
+  ],
   scoreboardDigitPaused: ['digitTileTop', 'digitTileBottom'],
 };
 

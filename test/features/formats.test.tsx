@@ -52,6 +52,15 @@ describe('changing to whole-number amounts', () => {
     await openScreen('Settings');
 
     expect(listControlNames(/£/, 'radio')).toEqual([]);
+    expect(screen.getByText('Decimals are fixed once you have sessions.')).toBeOnTheScreen();
+  });
+
+  test('the current format is shown while a session exists', async () => {
+    insertOwedSession(database);
+    await renderApp({ database });
+
+    await openScreen('Settings');
+
     expect(screen.getByText('£12.00')).toBeOnTheScreen();
   });
 });

@@ -1,10 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { DetailRow } from '../../components/DetailRow';
 import { RowPanel } from '../../components/Panel';
-import { Reveal } from '../../components/ScrollArea';
+import { Reveal } from '../../components/Reveal';
 import type { Bill, BillBasis } from '../../domain/bill';
 import { CLOCK_CHANGED_MESSAGE } from '../../domain/errorMessages';
 import { getOccupiedMs, getPlayedMs, LONG_RUNNING_MS } from '../../domain/sessionClock';
@@ -34,7 +35,11 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
   const hasClockWarning = isClockBehind && !dirtyFields.startedAt && !dirtyFields.endedAt;
   const endDate = isSameDay(startedAt, endedAt) ? '' : `${formatRelativeDate(endedAt, today)} `;
   const occupiedMs = bill ? getOccupiedMs(bill) : 0;
-  const editTimes = (): void => setIsExpanded(true);
+
+  function editTimes(): void {
+    Keyboard.dismiss();
+    setIsExpanded(true);
+  }
 
   return (
     <>
@@ -63,7 +68,7 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
             value={`${formatTimestamp(startedAt, today)} – ${endDate}${formatTime(endedAt)}`}
             isExpanded={isExpanded}
             // Invalid times keep their fields, and so their message, in view.
-            onPress={() => setIsExpanded(!isExpanded || bill === null)}
+            onPress={isExpanded && bill ? () => setIsExpanded(false) : editTimes}
           />
           {isExpanded && (
             <Reveal className="pb-4">

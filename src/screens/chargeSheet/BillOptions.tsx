@@ -2,9 +2,9 @@ import Diff from 'lucide-react-native/icons/diff';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { Reveal } from '../../components/ScrollArea';
+import { Reveal } from '../../components/Reveal';
 import type { BillFormValues } from '../../domain/sessionForms';
 import { AdjustmentFields } from '../shared/SessionFields';
 import { SplitPanel } from './SplitPanel';
@@ -18,6 +18,12 @@ export function BillOptions({ amountDueMinor }: { amountDueMinor: number | null 
   if (errors.adjustmentAmount && !isAdjusting) {
     setIsAdjusting(true);
   }
+
+  function toggleSplit(): void {
+    Keyboard.dismiss();
+    setIsSplitting(!isSplitting);
+  }
+
   return (
     <>
       <View className="-my-1 flex-row flex-wrap gap-x-2">
@@ -27,12 +33,7 @@ export function BillOptions({ amountDueMinor }: { amountDueMinor: number | null 
           isActive={isAdjusting}
           onPress={() => setIsAdjusting(!isAdjusting)}
         />
-        <Chip
-          label="Split"
-          icon={Users}
-          isActive={isSplitting}
-          onPress={() => setIsSplitting(!isSplitting)}
-        />
+        <Chip label="Split" icon={Users} isActive={isSplitting} onPress={toggleSplit} />
       </View>
       {isAdjusting && (
         <Reveal>

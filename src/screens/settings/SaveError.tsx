@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ErrorBanner } from '../../components/Banner';
-import { Reveal } from '../../components/ScrollArea';
+import { Reveal } from '../../components/Reveal';
 import { DomainError } from '../../domain/errors';
 import type { Settings } from '../../domain/settings';
 import type { Mutation } from '../../queries/databaseHooks';

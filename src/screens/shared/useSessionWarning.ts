@@ -7,11 +7,11 @@ const WARNINGS = {
   clockBehindStart: {
     message: CLOCK_CHANGED_MESSAGE,
     detail:
-      'The clock is now behind this session’s start. Set the clock, or change the start\u00a0time.',
+      'This device’s time is earlier than the start. Set it right, or change the start\u00a0time.',
   },
   clockBehindPause: {
     message: CLOCK_CHANGED_MESSAGE,
-    detail: 'The clock is now behind this session’s pause. Set the device to the right\u00a0time.',
+    detail: 'This device’s time is earlier than the last pause. Set it to the right\u00a0time.',
   },
   longRunning: {
     message: 'Still playing?',

@@ -8,15 +8,16 @@ import { Touchable } from '../../components/Touchable';
 import { TABLE_TYPE_LABELS, type TableFields } from '../../domain/table';
 import { useFormatter } from '../../queries/settings';
 import { CardHeader } from './CardHeader';
-import { getCardPaddingClass, isStackedCard, type CardActions } from './cardLayout';
+import { getCardPaddingClass, type CardActions } from './cardLayout';
 
 interface FreeContentProps {
   table: TableFields;
   width: number;
+  isStacked: boolean;
   actions?: CardActions;
 }
 
-export function FreeContent({ table, width, actions }: FreeContentProps): ReactElement {
+export function FreeContent({ table, width, isStacked, actions }: FreeContentProps): ReactElement {
   const { name, type, hourlyRateMinor } = table;
   const rate = useFormatter().formatRate(hourlyRateMinor);
   return (
@@ -28,12 +29,7 @@ export function FreeContent({ table, width, actions }: FreeContentProps): ReactE
       onLongPress={actions?.onLongPress}
       className={`grow ${getCardPaddingClass(width)}`}
     >
-      <CardHeader
-        name={name}
-        type={type}
-        rateMinor={hourlyRateMinor}
-        isStacked={isStackedCard(width, rate)}
-      />
+      <CardHeader name={name} type={type} rateMinor={hourlyRateMinor} isStacked={isStacked} />
       <View className="grow flex-row items-center justify-between pt-2">
         <View className="flex-row items-center gap-1 rounded-full bg-onFelt py-1.5 pl-2 pr-2.5">
           <Icon glyph={Play} size={12} color="primary" isFilled />

@@ -14,18 +14,19 @@ import { LiveScoreboard } from '../shared/LiveScoreboard';
 import { useLiveCharge } from '../shared/useLiveCharge';
 import { useSessionWarning } from '../shared/useSessionWarning';
 import { CardHeader } from './CardHeader';
-import { getCardPaddingClass, isLargeCard, isStackedCard, type CardActions } from './cardLayout';
+import { getCardPaddingClass, isLargeCard, type CardActions } from './cardLayout';
 
 interface InUseContentProps {
   tableName: string;
   session: RunningSession;
   width: number;
+  isStacked: boolean;
   actions?: CardActions;
 }
 
 /** Apart from the scoreboard, this re-renders once a minute. */
 export function InUseContent(props: InUseContentProps): ReactElement {
-  const { tableName, session, width, actions } = props;
+  const { tableName, session, width, isStacked, actions } = props;
   const { formatCount, formatRate } = useFormatter();
   const charge = useLiveCharge(session);
   const warning = useSessionWarning(session)?.message;
@@ -37,7 +38,6 @@ export function InUseContent(props: InUseContentProps): ReactElement {
   const frames = formatCount(session.frames, 'frame');
   const type = TABLE_TYPE_LABELS[session.tableType];
   const rate = formatRate(session.rateMinor);
-  const isStacked = isStackedCard(width, rate);
   const sentence = [tableName, type, rate, status, duration, frames, charge, warning];
   const pressProps = {
     disabled: !actions,

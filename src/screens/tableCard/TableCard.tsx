@@ -11,11 +11,19 @@ interface TableCardProps {
   table: TableFields;
   session: RunningSession | undefined;
   width: number;
+  /** From isStackedCard. It is the same for every card of a grid, so that their parts are level. */
+  isStacked: boolean;
   /** Without actions the card is a preview. */
   actions?: CardActions;
 }
 
-export function TableCard({ table, session, width, actions }: TableCardProps): ReactElement {
+export function TableCard({
+  table,
+  session,
+  width,
+  isStacked,
+  actions,
+}: TableCardProps): ReactElement {
   return (
     <View style={{ width }}>
       <Felt
@@ -23,9 +31,15 @@ export function TableCard({ table, session, width, actions }: TableCardProps): R
         className={`grow ${isLargeCard(width) ? 'min-h-[180px]' : 'min-h-[164px]'}`}
       >
         {session ? (
-          <InUseContent tableName={table.name} session={session} width={width} actions={actions} />
+          <InUseContent
+            tableName={table.name}
+            session={session}
+            width={width}
+            isStacked={isStacked}
+            actions={actions}
+          />
         ) : (
-          <FreeContent table={table} width={width} actions={actions} />
+          <FreeContent table={table} width={width} isStacked={isStacked} actions={actions} />
         )}
       </Felt>
     </View>

@@ -1,3 +1,5 @@
+import { countVisibleCharacters } from '../../domain/text';
+
 export interface CardActions {
   onPress: () => void;
   onLongPress: () => void;
@@ -18,5 +20,5 @@ const MAX_INLINE_RATE_LENGTH = 10;
 
 /** A small card with a long rateText gives the rate and the charge pill a row each. */
 export function isStackedCard(cardWidth: number, rateText: string): boolean {
-  return !isLargeCard(cardWidth) && rateText.length > MAX_INLINE_RATE_LENGTH;
+  return !isLargeCard(cardWidth) && countVisibleCharacters(rateText) > MAX_INLINE_RATE_LENGTH;
 }

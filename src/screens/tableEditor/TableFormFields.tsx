@@ -16,6 +16,7 @@ import type { TableFormValues } from '../../domain/tableForm';
 import { MAX_NAME_LENGTH, normalizeName } from '../../domain/text';
 import { useFormatter } from '../../queries/settings';
 import { AmountField } from '../shared/AmountField';
+import { isStackedCard } from '../tableCard/cardLayout';
 import { TableCard } from '../tableCard/TableCard';
 
 const TYPE_SEGMENTS = TABLE_TYPES.map((type) => ({
@@ -27,7 +28,9 @@ const TYPE_SEGMENTS = TABLE_TYPES.map((type) => ({
 function CardPreview({ session }: { session?: RunningSession }): ReactElement {
   const { cardWidth } = useLayout();
   const { name = '', type = 'snooker', hourlyRate = '' } = useWatch<TableFormValues>();
-  const rate = parseAmount(hourlyRate, useFormatter().moneyFormat);
+  const { formatRate, moneyFormat } = useFormatter();
+  const rate = parseAmount(hourlyRate, moneyFormat);
+  const width = Math.max(200, cardWidth);
   const table = {
     name: [...normalizeName(name)].slice(0, MAX_NAME_LENGTH).join('') || 'New table',
     type,
@@ -35,7 +38,12 @@ function CardPreview({ session }: { session?: RunningSession }): ReactElement {
   };
   return (
     <View aria-hidden className="items-center">
-      <TableCard table={table} session={session} width={Math.max(200, cardWidth)} />
+      <TableCard
+        table={table}
+        session={session}
+        width={width}
+        isStacked={isStackedCard(width, formatRate(table.hourlyRateMinor))}
+      />
     </View>
   );
 }

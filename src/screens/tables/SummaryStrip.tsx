@@ -76,7 +76,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
   ];
   const linkClass = isStacked
     ? 'mx-3.5 border-t py-2'
-    : `border-l pl-2.5 pr-1 ${isWide ? 'my-[3px]' : 'my-1.5'}`;
+    : `pl-[11px] pr-1 ${isWide ? 'py-1' : 'py-2'}`;
 
   return (
     <Panel className={isStacked ? '' : 'flex-row pr-1.5'}>
@@ -96,6 +96,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
           className={`min-h-11 justify-center border-border ${linkClass}`}
           style={!isStacked && getColumnStyle(figure, isWide)}
         >
+          {!isStacked && <View className="absolute bottom-2 left-0 top-2 w-px bg-border" />}
           <Figure {...figure} />
         </Touchable>
       ))}

@@ -1,16 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { CONTENT_CLASS, SCROLL_END_CLASS, SCROLL_END_PADDING } from '../../components/Screen';
 import { ScrollDividers } from '../../components/ScrollDividers';
 import { useScrollEdges } from '../../components/useScrollEdges';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { SessionListItem } from '../../domain/ledger';
+import { countVisibleCharacters } from '../../domain/text';
 import type { PagedList } from '../../queries/databaseHooks';
 import { useFormatter } from '../../queries/settings';
 import { SessionRow } from './SessionRow';
 
 /** On a phone, one longer amount puts every amount above its button, so that they form a column. */
 const MAX_INLINE_AMOUNT_LENGTH = 7;
+
+function isAmountLong(amountText: string): boolean {
+  return countVisibleCharacters(amountText) > MAX_INLINE_AMOUNT_LENGTH;
+}
 
 interface SessionListProps {
   list: PagedList<SessionListItem>;
@@ -29,9 +34,11 @@ export function SessionList({
   const { items, loadNextPage } = list;
   const [edges, edgeHandlers] = useScrollEdges(SCROLL_END_PADDING);
   const { formatMoney } = useFormatter();
-  const hasLongAmount = items.some(
-    (item) => formatMoney(getAmountDueMinor(item)).length > MAX_INLINE_AMOUNT_LENGTH,
-  );
+  // It stays true, so that settling the one long amount does not move the other rows' buttons.
+  const [hasLongAmount, setHasLongAmount] = useState(false);
+  if (!hasLongAmount && items.some((item) => isAmountLong(formatMoney(getAmountDueMinor(item))))) {
+    setHasLongAmount(true);
+  }
 
   function renderItem({ item, index }: { item: SessionListItem; index: number }): ReactElement {
     const topClass = index === 0 ? 'rounded-t-panel border-t' : '';
