@@ -24,7 +24,7 @@ const Character = memo(function Character({
 }: CharacterProps): ReactElement {
   const isColon = character === ':';
   const height = tileWidth * TILE_HEIGHT;
-  const width = isColon ? tileWidth * COLON_WIDTH : tileWidth;
+  const width = isColon ? Math.round(tileWidth * COLON_WIDTH) : tileWidth;
   const fontSize = tileWidth * FONT_SIZE;
   return (
     <View style={[!isColon && styles.tile, { width, height, borderRadius: tileWidth * 0.16 }]}>
@@ -56,10 +56,11 @@ export function Scoreboard({ playedMs, isStopped, height }: ScoreboardProps): Re
   const characters = [...formatClock(playedMs)];
   const widthInTiles =
     characters.length - 2 + 2 * COLON_WIDTH + (characters.length - 1) * GAP_WIDTH + 0.6;
-  const tileWidth = Math.min(
-    (size?.width ?? Infinity) / widthInTiles,
-    (height * 0.74) / TILE_HEIGHT,
+  // Whole points keep the gaps between tiles equal.
+  const tileWidth = Math.floor(
+    Math.min((size?.width ?? Infinity) / widthInTiles, (height * 0.74) / TILE_HEIGHT),
   );
+  const gap = Math.round(tileWidth * GAP_WIDTH);
   return (
     <View
       accessible
@@ -67,7 +68,7 @@ export function Scoreboard({ playedMs, isStopped, height }: ScoreboardProps): Re
       aria-label={`Played ${formatSpokenDuration(playedMs)}`}
       onLayout={onLayout}
       className={`flex-row items-center justify-center overflow-hidden border bg-scoreboard ${isStopped ? 'border-scoreboardDigitPaused/25' : 'border-accent/50'}`}
-      style={{ height, gap: tileWidth * GAP_WIDTH, borderRadius: Math.min(12, height * 0.16) }}
+      style={{ height, gap, borderRadius: Math.min(12, height * 0.16) }}
     >
       {characters.map((character, index) => (
         <Character

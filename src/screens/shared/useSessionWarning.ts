@@ -7,11 +7,11 @@ const WARNINGS = {
   clockBehindStart: {
     message: CLOCK_CHANGED_MESSAGE,
     detail:
-      'This device’s time is earlier than the start. Set it right, or change the start\u00a0time.',
+      'It is now earlier than the start. Correct the device’s clock, or change the start\u00a0time.',
   },
   clockBehindPause: {
     message: CLOCK_CHANGED_MESSAGE,
-    detail: 'This device’s time is earlier than the last pause. Set it to the right\u00a0time.',
+    detail: 'It is now earlier than the last pause. Correct the device’s\u00a0clock.',
   },
   longRunning: {
     message: 'Still playing?',

@@ -66,7 +66,11 @@ export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps
         onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
         className={`min-h-[64px] gap-px self-stretch pt-3 ${isStacked ? '' : 'flex-1 pb-3'}`}
       >
-        <SessionTitle session={session} isMultiline={isTextLarge || isTitleLong} />
+        <SessionTitle
+          session={session}
+          isMultiline={isTextLarge || isTitleLong}
+          isTruncated={isTitleLong && !isStacked}
+        />
         <Text variant="caption" color="textMuted">
           {areTimesLong ? times.replace(' · ', '\n') : times}
         </Text>

@@ -10,27 +10,38 @@ interface SessionTitleProps {
   session: SessionListItem;
   /** Puts tableName on a line below playerName. */
   isMultiline: boolean;
+  /** Ends each name with an ellipsis instead of wrapping it. */
+  isTruncated: boolean;
 }
 
 /** The player and table of a row, or the table alone. */
-export function SessionTitle({ session, isMultiline }: SessionTitleProps): ReactElement {
+export function SessionTitle({
+  session,
+  isMultiline,
+  isTruncated,
+}: SessionTitleProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { playerName, tableName, tableType } = session;
   const hasPlayer = playerName !== '';
+  const numberOfLines = isTruncated ? 1 : undefined;
   return (
     <>
       <View className="flex-row gap-1.5">
         <View className="justify-center" style={{ height: fontSizes[15].lineHeight * fontScale }}>
           <TypeBall type={tableType} />
         </View>
-        <Text variant="bodyStrong" className="shrink">
+        <Text variant="bodyStrong" numberOfLines={numberOfLines} className="shrink">
           {isolateText(playerName || tableName)}
           {hasPlayer && !isMultiline && (
             <Text color="textMuted">{`\u00a0· ${isolateText(tableName)}`}</Text>
           )}
         </Text>
       </View>
-      {hasPlayer && isMultiline && <Text color="textMuted">{isolateText(tableName)}</Text>}
+      {hasPlayer && isMultiline && (
+        <Text color="textMuted" numberOfLines={numberOfLines}>
+          {isolateText(tableName)}
+        </Text>
+      )}
     </>
   );
 }
