@@ -47,7 +47,9 @@ export function ScrollArea({ children, className = '' }: ScrollAreaProps): React
         }
         const minOffset = top + height + REVEAL_MARGIN - viewportHeight;
         const y = Math.min(top - REVEAL_MARGIN, Math.max(minOffset, offsetRef.current));
-        scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+        // The scroll event is throttled, and followPinnedView can run before it.
+        offsetRef.current = Math.max(0, y);
+        scrollRef.current?.scrollTo({ y: offsetRef.current, animated: false });
       });
     }
 
