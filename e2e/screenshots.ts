@@ -3,7 +3,7 @@ import { STATES } from './states';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 /** Covers a transition and one tick of the clock. */
-const SETTLE_DELAY_MS = 1100;
+const RENDER_DELAY_MS = 1100;
 
 const VIEWPORTS = {
   small: { width: 320, height: 568 },
@@ -12,12 +12,12 @@ const VIEWPORTS = {
 };
 
 /** The felts of a large floor appear one by one, so this waits until no image is being added. */
-async function waitUntilDrawn(page) {
+async function waitForImages(page) {
   const images = page.locator('img');
   let previousCount;
   do {
     previousCount = await images.count();
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.waitForTimeout(RENDER_DELAY_MS);
   } while ((await images.count()) !== previousCount);
 }
 
@@ -27,7 +27,7 @@ for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
       test.use({ viewport, expectedError });
       test(`${viewportName} ${name}`, async ({ app, page }) => {
         await enter(app);
-        await waitUntilDrawn(page);
+        await waitForImages(page);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${viewportName}/${name}.png` });
       });
     });

@@ -24,7 +24,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLengt
   accessory?: ReactNode;
 }
 
-/** Where width is short, an unfocused field with a longer single line has a smaller font and no counter. */
+/** A width-constrained, unfocused field with a longer value has a smaller font and no counter. */
 export const MAX_LARGE_TEXT_LENGTH = 20;
 
 function getBorderClass(isInvalid: boolean, isFocused: boolean): string {
@@ -53,8 +53,10 @@ export function TextField({
   const length = countCodePoints(normalizeNote(field.value));
   const isMultiline = inputProps.multiline === true;
   const isTooLong = length > (lengthLimit ?? Infinity);
-  const isTight = isNarrow || (!isWide && icon !== undefined && lengthLimit !== undefined);
-  const isCompact = !isMultiline && isTight && !isFocused && length > MAX_LARGE_TEXT_LENGTH;
+  const isWidthConstrained =
+    isNarrow || (!isWide && icon !== undefined && lengthLimit !== undefined);
+  const isCompact =
+    !isMultiline && isWidthConstrained && !isFocused && length > MAX_LARGE_TEXT_LENGTH;
   const hasCounter = lengthLimit !== undefined && (!isCompact || isTooLong);
 
   function handleChangeText(text: string): void {

@@ -10,8 +10,8 @@ test.each([
 ])('after %i taps on More, a tablet shows %i of 55 player balances', async (tapCount, expected) => {
   const database = createTestDatabase();
   const table = insertTable(database);
-  for (let number = 1; number <= 55; number += 1) {
-    insertOwedSession(database, { table, playerName: `Player ${number}` });
+  for (let index = 0; index < 55; index += 1) {
+    insertOwedSession(database, { table, playerName: `Player ${index}` });
   }
   setWindow({ width: 1024, height: 768 });
   await renderApp({ database });

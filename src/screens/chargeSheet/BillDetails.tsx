@@ -34,6 +34,7 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
   const { dirtyFields } = useFormState<BillFormValues>();
   const hasClockWarning = isClockBehind && !dirtyFields.startedAt && !dirtyFields.endedAt;
   const endDate = isSameDay(startedAt, endedAt) ? '' : `${formatRelativeDate(endedAt, today)} `;
+  const isAdjusted = bill !== null && bill.adjustmentMinor !== 0;
   const occupiedMs = bill ? getOccupiedMs(bill) : 0;
 
   function editTimes(): void {
@@ -90,12 +91,8 @@ export function BillDetails({ basis, bill, isClockBehind }: BillDetailsProps): R
           />
         )}
         {bill && <DetailRow label="Billed" value={formatCalculation(bill)} />}
-        {bill && bill.adjustmentMinor !== 0 && (
-          <DetailRow label="Table charge" value={formatMoney(bill.chargeMinor)} />
-        )}
-        {bill && bill.adjustmentMinor !== 0 && (
-          <AdjustmentRow adjustmentMinor={bill.adjustmentMinor} />
-        )}
+        {isAdjusted && <DetailRow label="Table charge" value={formatMoney(bill.chargeMinor)} />}
+        {isAdjusted && <AdjustmentRow adjustmentMinor={bill.adjustmentMinor} />}
       </RowPanel>
     </>
   );

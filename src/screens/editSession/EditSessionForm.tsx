@@ -19,7 +19,7 @@ import { ChargePreview } from './ChargePreview';
 
 export function EditSessionForm({ session }: { session: FinishedSession }): ReactElement {
   const { isNarrow, isWide } = useLayout();
-  const hasPlayerRow =
+  const isStacked =
     isNarrow || (!isWide && countCodePoints(session.playerName) > MAX_LARGE_TEXT_LENGTH);
   const mutation = useEditSessionMutation(session.id);
   const { form, bill } = useBillForm(session, session);
@@ -42,11 +42,11 @@ export function EditSessionForm({ session }: { session: FinishedSession }): Reac
             <AdjustmentFields />
           </Field>
 
-          <View className={hasPlayerRow ? 'gap-3' : 'flex-row gap-2.5'}>
-            <View className={hasPlayerRow ? '' : 'w-[28%]'}>
+          <View className={isStacked ? 'gap-3' : 'flex-row gap-2.5'}>
+            <View className={isStacked ? '' : 'w-[28%]'}>
               <TextField name="frames" label="Frames" inputMode="numeric" />
             </View>
-            <View className={hasPlayerRow ? '' : 'flex-1'}>
+            <View className={isStacked ? '' : 'flex-1'}>
               <PlayerField label="Player" lengthLimit={MAX_NAME_LENGTH} />
             </View>
           </View>

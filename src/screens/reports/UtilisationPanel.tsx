@@ -7,7 +7,7 @@ import { useLayout } from '../../components/useLayout';
 import { hasOpeningHours } from '../../domain/openingHours';
 import type { Report, ReportTable } from '../../domain/report';
 import { formatPercent } from '../../domain/reportFormat';
-import { isolateText } from '../../domain/text';
+import { countVisibleCharacters, isolateText } from '../../domain/text';
 import { useSettings } from '../../queries/settings';
 import { estimateTextWidth } from '../../theme/textWidth';
 import { fontSizes } from '../../theme/tokens';
@@ -70,7 +70,7 @@ export function UtilisationPanel({ report }: { report: Report }): ReactElement {
   const { openingHours } = useSettings();
   const layout = useLayout();
   const hasLongName = report.tables.some(
-    (table) => getRowName(table).length > MAX_INLINE_NAME_LENGTH,
+    (table) => countVisibleCharacters(getRowName(table)) > MAX_INLINE_NAME_LENGTH,
   );
   const isStacked = layout.isStacked || (hasLongName && !layout.isWide);
   const fontSize = fontSizes[15].size * useWindowDimensions().fontScale;

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useLayout } from '../../components/useLayout';
 import type { RunningSession } from '../../domain/session';
+import { countVisibleCharacters } from '../../domain/text';
 import { useFormatter } from '../../queries/settings';
 import { LiveScoreboard } from '../shared/LiveScoreboard';
 import { TypeAndRate } from '../shared/TypeAndRate';
@@ -18,7 +19,8 @@ function LiveCharge({ session }: { session: RunningSession }): ReactElement {
   const layout = useLayout();
   const charge = useLiveCharge(session);
   const isStacked =
-    layout.isStacked || (layout.isNarrow && charge.length > MAX_INLINE_CHARGE_LENGTH);
+    layout.isStacked ||
+    (layout.isNarrow && countVisibleCharacters(charge) > MAX_INLINE_CHARGE_LENGTH);
   return (
     <View accessible className={isStacked ? '' : 'flex-row items-center gap-2'}>
       <Text color="onFelt">Charge so far</Text>
@@ -41,7 +43,7 @@ export function ClockPanel({ session }: { session: RunningSession }): ReactEleme
   const isPaused = session.pausedAt !== null;
   const isTablet = !useIsShortWindow() && isWide;
   const rate = useFormatter().formatRate(session.rateMinor);
-  const isRateLarge = !isNarrow || rate.length <= MAX_LARGE_RATE_LENGTH;
+  const isRateLarge = !isNarrow || countVisibleCharacters(rate) <= MAX_LARGE_RATE_LENGTH;
   const phoneHeight = isNarrow ? 84 : 104;
   return (
     <Felt variant="inUse" className="gap-2.5 px-5 pb-4 pt-5">

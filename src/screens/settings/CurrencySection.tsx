@@ -51,7 +51,7 @@ export function CurrencySection(): ReactElement {
   const hasSessions = useHasSessionsQuery();
   const symbolMutation = useUpdateSettingsMutation();
   const decimalsMutation = useUpdateSettingsMutation();
-  const requestedPlaces =
+  const requestedDecimalPlaces =
     decimalsMutation.variables?.currencyDecimalPlaces ?? currencyDecimalPlaces;
   const form = useForm({
     mode: 'onChange',
@@ -102,7 +102,7 @@ export function CurrencySection(): ReactElement {
       <SaveError mutation={symbolMutation} retryLabel="Save the symbol" />
       <SaveError
         mutation={decimalsMutation}
-        retryLabel={`Save “${formatExample(requestedPlaces)}”`}
+        retryLabel={`Save “${formatExample(requestedDecimalPlaces)}”`}
       />
       {hasSessions && (
         <Text variant="caption" color="textMuted">

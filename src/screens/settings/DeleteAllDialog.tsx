@@ -21,13 +21,13 @@ export function DeleteAllDialog({ onDeleted, onClose }: DeleteAllDialogProps): R
   const mutation = useDeleteAllDataMutation();
   const form = useForm({ defaultValues: { confirmation: '' } });
   const confirmation = useWatch({ control: form.control, name: 'confirmation' });
-  const running = runningCount > 0 ? ` (${runningCount} running)` : '';
+  const runningSuffix = runningCount > 0 ? ` (${runningCount} running)` : '';
 
   const message = (
     <>
       This removes everything:
       {`\n• ${formatCount(tableCount, 'table')} and your settings`}
-      {`\n• ${formatCount(sessionCount, 'session')}${running}`}
+      {`\n• ${formatCount(sessionCount, 'session')}${runningSuffix}`}
       {owedMinor > 0 && (
         <Text
           variant="bodyStrong"

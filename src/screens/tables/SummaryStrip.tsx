@@ -64,7 +64,7 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
   const period = useCashUpPeriod() ?? { interval: getDayInterval(today), label: 'Taken today' };
   const takenMinor = usePaidTotalQuery(period.interval).totalMinor;
   const owedMinor = useOwedTotalQuery().totalMinor;
-  const inUse = { label: 'In use', value: `${inUseCount} of ${tableCount}` };
+  const inUseFigure = { label: 'In use', value: `${inUseCount} of ${tableCount}` };
   const links: (FigureProps & { tab: UnpaidTab })[] = [
     { tab: 'settled', label: period.label, value: formatMoney(takenMinor) },
     {
@@ -83,9 +83,9 @@ export function SummaryStrip({ inUseCount, tableCount }: SummaryStripProps): Rea
       <View
         accessible
         className={`justify-center pl-3.5 pr-1 ${isStacked ? 'py-2' : ''}`}
-        style={!isStacked && getColumnStyle(inUse, isWide)}
+        style={!isStacked && getColumnStyle(inUseFigure, isWide)}
       >
-        <Figure {...inUse} />
+        <Figure {...inUseFigure} />
       </View>
       {links.map(({ tab, ...figure }) => (
         <Touchable

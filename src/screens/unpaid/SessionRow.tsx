@@ -8,7 +8,7 @@ import type { SessionListItem } from '../../domain/ledger';
 import { getAmountDueMinor } from '../../domain/charge';
 import type { Formatter } from '../../domain/formatter';
 import { getPlayedMs } from '../../domain/sessionClock';
-import { isolateText, NO_BREAK_SPACE } from '../../domain/text';
+import { countCodePoints, isolateText, NO_BREAK_SPACE } from '../../domain/text';
 import { MINUTE_MS } from '../../domain/time';
 import { formatDate, formatDuration, formatRelativeDate } from '../../domain/timeFormat';
 import { useFormatter } from '../../queries/settings';
@@ -51,13 +51,13 @@ export function SessionRow({ session, hasLongAmount, onAction }: SessionRowProps
   const isOwed = session.status === 'owed';
   const isStacked = isTextLarge || (isOwed && hasLongAmount && width < MIN_LONG_AMOUNT_ROW_WIDTH);
   const { playerName, tableName, note } = session;
-  const isTitleLong = (playerName + tableName).length > MAX_INLINE_TITLE_LENGTH;
+  const isTitleLong = countCodePoints(playerName + tableName) > MAX_INLINE_TITLE_LENGTH;
   const times = describeTimes(session, formatter, useToday());
   const areTimesLong = isNarrow && times.length > MAX_NARROW_TIMES_LENGTH;
   const amount = formatter.formatMoney(getAmountDueMinor(session));
   const title = [playerName, tableName].filter(Boolean).join(', ');
-  const hasRoom = isWide || (!isNarrow && !hasLongAmount);
-  const isInline = isStacked || (isOwed && hasRoom);
+  const canInlineAmount = isWide || (!isNarrow && !hasLongAmount);
+  const isInline = isStacked || (isOwed && canInlineAmount);
 
   return (
     <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
